@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'Rowan',
+  add: 'Add',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  retry: 'Try again',
+  save: 'Save',
+  saved: 'Saved',
+  skip: 'Skip',
+  undo: 'Undo',
+};

@@ -1,0 +1,4 @@
+import type { relations as english } from '../en/relations';
+import type { RussianCatalog } from '../types';
+
+export const relations: RussianCatalog<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { stories as english } from '../en/stories';
+import type { RussianCatalog } from '../types';
+
+export const stories: RussianCatalog<typeof english> = {};
