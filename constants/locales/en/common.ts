@@ -13,4 +13,33 @@ export const common = {
   saved: 'Saved',
   skip: 'Skip',
   undo: 'Undo',
+  tabs: {
+    home: 'Home',
+    people: 'People',
+    tree: 'Tree',
+    chronicle: 'Chronicle',
+    settings: 'Settings',
+  },
+  failures: {
+    offline: "You're offline. Connect and try again.",
+    timeout: 'This is taking too long. Please try again.',
+    signedOut: "You've been signed out. Please sign in again.",
+    notAllowed: "You're not allowed to do that in this circle.",
+    notFound: 'Not found. It may have been deleted.',
+    conflict: 'Someone has just changed this. Take a look and try again.',
+    tooLarge: 'That is too large to send.',
+    invalid: 'Please check what you entered.',
+    invalidField: 'Please check this.',
+    rateLimited: 'Too many tries. Please wait a little.',
+    unexpected: 'Something went wrong on our side. Please try again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    description: 'Everything you saved is safe. Try opening this page again.',
+  },
+  pageNotFound: {
+    title: "We can't find that page",
+    description: 'The link may be old or incomplete.',
+    action: 'Go to the start',
+  },
 };

@@ -1,0 +1,1 @@
+export { nativeDeviceServices as deviceServices } from '@/services/device/native';

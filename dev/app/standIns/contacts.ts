@@ -1,0 +1,3 @@
+import type { Contacts } from '@/services/device/contacts';
+
+export const browserContacts: Contacts = {};

@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/services/device/datePicker';
+
+export const browserDatePicker: DatePicker = {};

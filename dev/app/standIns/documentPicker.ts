@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '@/services/device/documentPicker';
+
+export const browserDocumentPicker: DocumentPicker = {};

@@ -1,0 +1,3 @@
+import type { FileUploader } from '@/services/device/fileUploader';
+
+export const browserFileUploader: FileUploader = {};

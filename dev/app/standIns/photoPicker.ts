@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '@/services/device/photoPicker';
+
+export const browserPhotoPicker: PhotoPicker = {};

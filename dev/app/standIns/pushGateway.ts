@@ -1,0 +1,3 @@
+import type { PushGateway } from '@/services/device/pushGateway';
+
+export const browserPushGateway: PushGateway = {};

@@ -1,0 +1,3 @@
+export type Contacts = Record<string, never>;
+
+export const nativeContacts: Contacts = {};

@@ -1,0 +1,3 @@
+export type DatePicker = Record<string, never>;
+
+export const nativeDatePicker: DatePicker = {};

@@ -1,0 +1,3 @@
+export type DocumentPicker = Record<string, never>;
+
+export const nativeDocumentPicker: DocumentPicker = {};

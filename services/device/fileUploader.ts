@@ -1,0 +1,3 @@
+export type FileUploader = Record<string, never>;
+
+export const nativeFileUploader: FileUploader = {};

@@ -1,0 +1,3 @@
+export type PhotoPicker = Record<string, never>;
+
+export const nativePhotoPicker: PhotoPicker = {};

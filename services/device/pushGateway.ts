@@ -1,0 +1,3 @@
+export type PushGateway = Record<string, never>;
+
+export const nativePushGateway: PushGateway = {};

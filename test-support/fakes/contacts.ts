@@ -1,0 +1,5 @@
+import type { Contacts } from '@/services/device/contacts';
+
+export function createFakeContacts(): Contacts {
+  return {};
+}

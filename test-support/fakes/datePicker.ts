@@ -1,0 +1,5 @@
+import type { DatePicker } from '@/services/device/datePicker';
+
+export function createFakeDatePicker(): DatePicker {
+  return {};
+}

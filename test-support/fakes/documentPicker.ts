@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '@/services/device/documentPicker';
+
+export function createFakeDocumentPicker(): DocumentPicker {
+  return {};
+}

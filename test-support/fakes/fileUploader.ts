@@ -1,0 +1,5 @@
+import type { FileUploader } from '@/services/device/fileUploader';
+
+export function createFakeFileUploader(): FileUploader {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushGateway } from '@/services/device/pushGateway';
+
+export function createFakePushGateway(): PushGateway {
+  return {};
+}

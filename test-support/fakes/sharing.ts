@@ -1,0 +1,5 @@
+import type { Sharing } from '@/services/device/sharing';
+
+export function createFakeSharing(): Sharing {
+  return { shareText: jest.fn(), shareFile: jest.fn(), deleteSharedFiles: jest.fn() };
+}
