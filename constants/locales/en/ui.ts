@@ -1,1 +1,55 @@
-export const ui = {};
+export const ui = {
+  choose: 'Choose',
+  clearSearch: 'Clear search',
+  errorTitle: 'This didn’t load',
+  filter: 'Filter',
+  goBack: 'Go back',
+  loading: 'Loading',
+  noMatches: 'Nothing matches. Try another spelling.',
+  notAllowedTitle: 'You can’t do this here',
+  offlineBanner: 'Offline · showing what’s saved',
+  search: 'Search',
+  leave: {
+    title: 'Leave without saving?',
+    message: 'What you’ve changed here will be lost.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
+  notFound: {
+    title: 'We can’t find this',
+    message: 'It may have been deleted, or it isn’t shared with you.',
+  },
+  offline: {
+    title: 'No connection',
+    message: 'This isn’t saved on your phone yet. It will load when you’re back online.',
+  },
+  conflict: {
+    title: 'Someone changed this too',
+    message:
+      'A newer version was saved while you were editing. Your changes are still in the form.',
+    showNewer: 'Show their version',
+    showNewerHint: 'Replaces what you typed',
+    saveMine: 'Save my version',
+    saveMineHint: 'Replaces their changes',
+  },
+  dateValue: {
+    day: 'Day',
+    month: 'Month',
+    year: 'Year',
+    around: 'around %{year}',
+    isApproximate: 'This year is approximate',
+    unknownMonth: 'I don’t know the month',
+    hint: 'Fill in what you know. Just a year, or a day and month, is fine.',
+    problems: {
+      missingDayOrYear: 'Add the day or the year.',
+      missingMonth: 'Choose the month.',
+      invalidYear: 'Enter the whole year, like 1937.',
+      invalidDay: 'That month has no such day.',
+    },
+  },
+  relativeDay: {
+    today: 'today',
+    tomorrow: 'tomorrow',
+    inDays: { one: 'in %{count} day', other: 'in %{count} days' },
+  },
+};

@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { mergeClassNames } from '@/utils/classNames';
+import { joinLabelParts } from '@/utils/text';
+
+import { Icon, IconCircle, type IconName } from './Icon';
+import { Text } from './Text';
+import type { Fill } from './tints';
+import { Touchable } from './Touchable';
+
+export type ListRowProps = {
+  title: string;
+  subtitle?: string | null;
+  /** `name` sets the title in the serif face, for people and circles. */
+  titleVariant?: 'strong' | 'name';
+  icon?: IconName;
+  tint?: Fill;
+  /** Replaces the icon, for example with an avatar. */
+  leading?: ReactNode;
+  /** Non-interactive content that replaces the chevron. `null` removes the chevron. */
+  trailing?: ReactNode;
+  /** A separate control, rendered outside the row's own press target. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** With `isChecked`, makes the row a choice. Radio and checkbox rows draw their own tick. */
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  className?: string;
+  'aria-label'?: string;
+};
+
+function RowIndicator({ role, isChecked, onPress }: ListRowProps): ReactElement | null {
+  if (isChecked) {
+    return <Icon name="checkmark-circle" size={26} color="primary" />;
+  }
+  if (role === 'radio' || role === 'checkbox') {
+    return <Icon name="ellipse-outline" size={26} color="control" />;
+  }
+  return onPress ? <Icon name="chevron-forward" size={18} /> : null;
+}
+
+function RowContent(props: ListRowProps): ReactElement {
+  const { title, subtitle, titleVariant = 'strong', icon, tint, leading, trailing } = props;
+  const { isDestructive } = props;
+  return (
+    <>
+      {leading}
+      {icon && (
+        <IconCircle
+          name={icon}
+          tint={isDestructive ? 'anniversary' : tint}
+          color={isDestructive ? 'danger' : 'text'}
+        />
+      )}
+      <View className="flex-1">
+        <Text
+          variant={titleVariant}
+          numberOfLines={3}
+          className={mergeClassNames(isDestructive && 'text-danger')}
+        >
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {trailing === undefined ? <RowIndicator {...props} /> : trailing}
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, action, onPress, role = 'button', isChecked, isDisabled } = props;
+  const contentClassName = mergeClassNames(
+    'flex-1 flex-row items-center gap-3 px-4 py-2.5',
+    props.icon || props.leading ? 'min-h-[66px]' : 'min-h-[54px]',
+    Boolean(action) && 'pr-0',
+    isDisabled && 'opacity-50',
+    props.className,
+  );
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Touchable
+          role={role}
+          aria-label={props['aria-label'] ?? joinLabelParts([title, subtitle])}
+          aria-checked={isChecked}
+          disabled={isDisabled}
+          onPress={onPress}
+          className={contentClassName}
+        >
+          <RowContent {...props} />
+        </Touchable>
+      ) : (
+        <View className={contentClassName}>
+          <RowContent {...props} />
+        </View>
+      )}
+      {action ? <View className="px-2">{action}</View> : null}
+    </View>
+  );
+}

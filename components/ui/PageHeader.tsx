@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+export type PageHeaderProps = {
+  /** The line above the title: the circle switcher. */
+  eyebrow?: ReactNode;
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+};
+
+/** The header of a tab. */
+export function PageHeader({ eyebrow, title, subtitle, action }: PageHeaderProps): ReactElement {
+  return (
+    <View>
+      {eyebrow}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="title" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <Text className="text-text-muted">{subtitle}</Text> : null}
+        </View>
+        {action}
+      </View>
+    </View>
+  );
+}

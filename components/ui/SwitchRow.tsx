@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { mergeClassNames } from '@/utils/classNames';
+
+import { ListRow, type ListRowProps } from './ListRow';
+
+const THUMB_TRAVEL = 20;
+
+function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
+  const thumbStyle = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
+    [isOn],
+  );
+  return (
+    <View
+      className={mergeClassNames(
+        'w-[50px] items-start rounded-full p-[3px]',
+        isOn ? 'bg-primary' : 'bg-control',
+      )}
+    >
+      <Animated.View style={thumbStyle}>
+        <View className="h-6 w-6 rounded-full bg-white" />
+      </Animated.View>
+    </View>
+  );
+}
+
+export type SwitchRowProps = Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'tint' | 'leading' | 'isDisabled' | 'className'
+> & { value: boolean; onChange: (value: boolean) => void };
+
+/** The whole row is the switch, so it is one large target with one label. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      isChecked={value}
+      onPress={() => onChange(!value)}
+      trailing={<SwitchTrack isOn={value} />}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { createSearchIndex, searchItems } from '@/utils/search';
+
+/** Filters `items` by `query`. `getText` must be stable, or the index is rebuilt on each render. */
+export function useSearch<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+  query: string,
+): Item[] {
+  const index = useMemo(() => createSearchIndex(items, getText), [items, getText]);
+  const deferredQuery = useDeferredValue(query);
+  return useMemo(() => searchItems(index, deferredQuery), [index, deferredQuery]);
+}
