@@ -16,7 +16,10 @@ export function capitalize(text: string): string {
 
 /** Returns the first characters of the first and last words of `name`. */
 export function getInitials(name: string): string {
-  const words = name.replace(/["«»“”()[\]]/g, '').split(/\s+/).filter(Boolean);
+  const words = name
+    .replace(/["«»“”()[\]]/g, '')
+    .split(/\s+/)
+    .filter(Boolean);
   const outerWords = words.length > 2 ? [words[0], words[words.length - 1]] : words;
   return outerWords.map((word) => Array.from(word)[0].toUpperCase()).join('');
 }

@@ -36,7 +36,11 @@ export function Avatar({ id, name, size = 46, tint, source }: AvatarProps): Reac
       )}
       style={{ width: size, height: size }}
     >
-      <Text variant="name" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
+      <Text
+        variant="name"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.3 }}
+      >
         {getInitials(name)}
       </Text>
       {source && <Image source={source} recyclingKey={id} alt="" style={StyleSheet.absoluteFill} />}

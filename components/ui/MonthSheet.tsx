@@ -29,7 +29,11 @@ export function MonthSheet({ sheet, value, onChange }: MonthSheetProps): ReactEl
 
   return (
     <Sheet sheet={sheet} title={t('ui.dateValue.month')}>
-      <View role="radiogroup" aria-label={t('ui.dateValue.month')} className="-m-1 flex-row flex-wrap">
+      <View
+        role="radiogroup"
+        aria-label={t('ui.dateValue.month')}
+        className="-m-1 flex-row flex-wrap"
+      >
         {MONTHS.map((month) => (
           <View key={month} className="w-1/2 p-1">
             <Pill
