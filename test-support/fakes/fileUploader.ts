@@ -1,5 +1,11 @@
 import type { FileUploader } from '@/services/device/fileUploader';
 
 export function createFakeFileUploader(): FileUploader {
-  return {};
+  return {
+    async createFormData({ name }) {
+      const formData = new FormData();
+      formData.append('file', name);
+      return formData;
+    },
+  };
 }

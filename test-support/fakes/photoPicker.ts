@@ -1,5 +1,18 @@
 import type { PhotoPicker } from '@/services/device/photoPicker';
 
-export function createFakePhotoPicker(): PhotoPicker {
-  return {};
+/** Returns one photo for each request. */
+export function createFakePhotoPicker(): jest.Mocked<PhotoPicker> {
+  let photoCount = 0;
+  return {
+    pickPhotos: jest.fn(async (_request) => {
+      photoCount += 1;
+      const name = `photo-${photoCount}.jpg`;
+      return {
+        status: 'picked',
+        photos: [{ uri: `file:///${name}`, name, mimeType: 'image/jpeg' }],
+      };
+    }),
+    deletePhoto: jest.fn(),
+    deleteAllPhotos: jest.fn(),
+  };
 }
