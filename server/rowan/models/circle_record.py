@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+
+class CircleRecord:
+    """Columns of every record that members create and edit together."""
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+    circle_id: Mapped[UUID] = mapped_column(
+        ForeignKey("circles.id", ondelete="CASCADE"), index=True, sort_order=-1
+    )
+    # None after the creator deletes their account.
+    created_by: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    version: Mapped[int] = mapped_column(default=1)
+    deleted_at: Mapped[datetime | None] = mapped_column()
+
+    def mark_updated(self, now: datetime) -> None:
+        self.updated_at = now
+        self.version += 1

@@ -1,0 +1,30 @@
+import gc
+import logging
+
+import uvicorn
+from fastapi import FastAPI
+
+from rowan.context import AppContext
+from rowan.jobs.scheduler import run_background_jobs
+
+
+def configure_logging(level: int) -> None:
+    logging.basicConfig(level=level, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    # At INFO, httpx logs request URLs, which contain the Telegram bot token.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
+
+
+def serve_app(app: FastAPI, context: AppContext, host: str, port: int) -> None:
+    """Serve `app` and run the background jobs until SIGINT or SIGTERM."""
+    # Keeps start-up objects out of later collections, which large lists would trigger.
+    gc.freeze()
+    with run_background_jobs(context):
+        uvicorn.run(
+            app,
+            host=host,
+            port=port,
+            log_config=None,
+            access_log=False,
+            server_header=False,
+            forwarded_allow_ips=context.settings.trusted_proxies,
+        )
