@@ -1,7 +1,15 @@
-from dev.server.control_routes import sign_in_without_code
+"""Seeds the demo families, with every date relative to today."""
+
+from dev.server.demo.demo_family import load_demo_families
+from dev.server.demo.seed_people import create_circle, create_people, create_relations
 from rowan.context import AppContext
 
 
 def seed_demo_data(context: AppContext) -> None:
-    for email in ("anna@example.com", "olga@example.com"):
-        sign_in_without_code(context, email)
+    now = context.clock.now()
+    for family in load_demo_families():
+        with context.database.begin_write() as session:
+            viewers = create_circle(session, family, now)
+            owner = viewers[family.members[0].person]
+            create_people(session, family, viewers)
+            create_relations(session, family, owner)

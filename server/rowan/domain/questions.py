@@ -7,6 +7,11 @@ from uuid import UUID
 MIN_ELDER_AGE = 70
 
 
+class QuestionStatus(StrEnum):
+    SKIPPED = "skipped"
+    ANSWERED = "answered"
+
+
 class QuestionTopic(StrEnum):
     CHILDHOOD = "childhood"
     ROOTS = "roots"

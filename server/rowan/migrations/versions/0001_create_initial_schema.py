@@ -187,6 +187,47 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_stories_created_by"), ["created_by"], unique=False)
 
     op.create_table(
+        "asked_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("question_id", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("skipped", "answered", name="questionstatus", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("story_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["circle_id"],
+            ["circles.id"],
+            name=op.f("fk_asked_questions_circle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_asked_questions_person_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["story_id"],
+            ["stories.id"],
+            name=op.f("fk_asked_questions_story_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_asked_questions")),
+    )
+    with op.batch_alter_table("asked_questions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_asked_questions_circle_id"), ["circle_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_asked_questions_person_id"), ["person_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_asked_questions_story_id"), ["story_id"], unique=False)
+
+    op.create_table(
         "memberships",
         sa.Column("circle_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -443,6 +484,12 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_memberships_me_person_id"))
 
     op.drop_table("memberships")
+    with op.batch_alter_table("asked_questions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_asked_questions_story_id"))
+        batch_op.drop_index(batch_op.f("ix_asked_questions_person_id"))
+        batch_op.drop_index(batch_op.f("ix_asked_questions_circle_id"))
+
+    op.drop_table("asked_questions")
     with op.batch_alter_table("stories", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_stories_created_by"))
         batch_op.drop_index(batch_op.f("ix_stories_circle_id"))
