@@ -69,7 +69,7 @@ class _RowReader:
         try:
             if any(row.cells[len(self.table.header.cells) :]):
                 raise _InvalidRowError(ProblemCode.ROW_WITH_EXTRA_CELLS)
-            if not name.full_name:
+            if not any(character.isalpha() for character in name.full_name):
                 raise _InvalidRowError(ProblemCode.ROW_WITHOUT_NAME)
             birth = self._read_date(row, Column.BIRTH)
             death = self._read_date(row, Column.DEATH)

@@ -2,7 +2,6 @@
 
 import re
 from dataclasses import replace
-from os.path import commonprefix
 
 from fastgedcom.base import TrueLine
 
@@ -47,7 +46,7 @@ def is_same_family_name(first: str | None, second: str | None) -> bool:
     if not first or not second:
         return False
     stem_length = max(min(len(first), len(second)) - 2, 3)
-    return len(commonprefix([first.casefold(), second.casefold()])) >= stem_length
+    return first.casefold()[:stem_length] == second.casefold()[:stem_length]
 
 
 def _find_last_name(lines: list[TrueLine], *name_types: str) -> str:
