@@ -25,11 +25,10 @@ def create_api() -> FastAPI:
         title="Rowan",
         version="1",
         generate_unique_id_function=_get_operation_id,
-        max_body_size=MAX_BODY_BYTES,
         # The documentation pages load scripts from a third-party CDN.
         docs=None,
     )
-    app.include_router(router)
+    app.include_router(router, max_body_size=MAX_BODY_BYTES)
     register_error_handlers(app)
     # Innermost first.
     app.add_middleware(BodyLimitErrorMiddleware)

@@ -5,10 +5,12 @@ from rowan.api import (
     auth,
     circles,
     dates,
+    deleted_records,
     health,
     holidays,
     imports,
     invites,
+    join_page,
     me,
     members,
     newsletters,
@@ -47,3 +49,5 @@ router.include_router(questions.router)
 router.include_router(newsletters.router)
 router.include_router(imports.router)
 router.include_router(app_links.router)
+router.include_router(join_page.router)
+router.include_router(deleted_records.router)
