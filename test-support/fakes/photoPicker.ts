@@ -8,7 +8,7 @@ export function createFakePhotoPicker(): jest.Mocked<PhotoPicker> {
       photoCount += 1;
       const name = `photo-${photoCount}.jpg`;
       return {
-        status: 'picked',
+        status: 'picked' as const,
         photos: [{ uri: `file:///${name}`, name, mimeType: 'image/jpeg' }],
       };
     }),

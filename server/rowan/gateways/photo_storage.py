@@ -1,7 +1,6 @@
 import os
 from collections.abc import Iterator, Mapping
-from dataclasses import dataclass
-from datetime import UTC, datetime
+from contextlib import suppress
 from pathlib import Path
 from uuid import UUID
 
@@ -10,13 +9,6 @@ from rowan.domain.images import PhotoSize
 
 class PhotoStorageError(Exception):
     """A photo could not be written, for example because the disk is full."""
-
-
-@dataclass(frozen=True, slots=True)
-class StoredFile:
-    photo_id: UUID
-    path: Path
-    modified_at: datetime
 
 
 class PhotoStorage:
@@ -46,16 +38,12 @@ class PhotoStorage:
         for path in self._get_shard_directory(photo_id).glob(f"{photo_id}.*"):
             path.unlink(missing_ok=True)
 
-    def list_files(self) -> Iterator[StoredFile]:
-        """Yield every file, including the partial writes of an interrupted upload."""
+    def list_photo_ids(self) -> Iterator[UUID]:
+        """Yield the ID of every file, including the partial writes of an interrupted upload."""
         for path in self.directory.glob("??/*.jpg*"):
-            try:
-                photo_id = UUID(path.name.partition(".")[0])
-                modified_at = datetime.fromtimestamp(path.stat().st_mtime, UTC)
-            except (ValueError, FileNotFoundError):
-                # The file is not one of ours, or a concurrent request has deleted it.
-                continue
-            yield StoredFile(photo_id, path, modified_at)
+            # A file with another name is not ours.
+            with suppress(ValueError):
+                yield UUID(path.name.partition(".")[0])
 
     def _get_shard_directory(self, photo_id: UUID) -> Path:
         return self.directory / photo_id.hex[:2]

@@ -28,7 +28,7 @@ def test_deletes_only_the_given_photo(storage):
 
     storage.delete_photo(PHOTO_ID)
 
-    assert {file.photo_id for file in storage.list_files()} == {OTHER_PHOTO_ID}
+    assert set(storage.list_photo_ids()) == {OTHER_PHOTO_ID}
 
 
 def test_failed_write_leaves_no_file(storage, monkeypatch):
@@ -40,7 +40,7 @@ def test_failed_write_leaves_no_file(storage, monkeypatch):
     with pytest.raises(PhotoStorageError, match="No space left"):
         storage.save_photo(PHOTO_ID, VARIANTS)
 
-    assert list(storage.list_files()) == []
+    assert list(storage.list_photo_ids()) == []
 
 
 def test_reports_a_directory_that_cannot_be_created(storage):
@@ -54,4 +54,4 @@ def test_listing_skips_foreign_files(storage):
     (storage.directory / "aa").mkdir(parents=True)
     (storage.directory / "aa" / "holiday.jpg").touch()
 
-    assert list(storage.list_files()) == []
+    assert list(storage.list_photo_ids()) == []

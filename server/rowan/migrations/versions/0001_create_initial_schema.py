@@ -155,7 +155,6 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.String(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
@@ -174,6 +173,8 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["circle_id"], ["circles.id"], name=op.f("fk_stories_circle_id"), ondelete="CASCADE"
         ),
@@ -185,6 +186,9 @@ def upgrade() -> None:
     with op.batch_alter_table("stories", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_stories_circle_id"), ["circle_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_stories_created_by"), ["created_by"], unique=False)
+        batch_op.create_index(
+            "ix_stories_feed_order", ["circle_id", "created_at", "id"], unique=False
+        )
 
     op.create_table(
         "asked_questions",
@@ -257,6 +261,33 @@ def upgrade() -> None:
             batch_op.f("ix_memberships_me_person_id"), ["me_person_id"], unique=False
         )
         batch_op.create_index(batch_op.f("ix_memberships_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("story_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_portrait", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_photos_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_photos_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["story_id"], ["stories.id"], name=op.f("fk_photos_story_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    with op.batch_alter_table("photos", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_photos_circle_id"), ["circle_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_photos_created_by"), ["created_by"], unique=False)
+        batch_op.create_index(batch_op.f("ix_photos_story_id"), ["story_id"], unique=False)
 
     op.create_table(
         "relations",
@@ -479,6 +510,12 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_relations_circle_id"))
 
     op.drop_table("relations")
+    with op.batch_alter_table("photos", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_photos_story_id"))
+        batch_op.drop_index(batch_op.f("ix_photos_created_by"))
+        batch_op.drop_index(batch_op.f("ix_photos_circle_id"))
+
+    op.drop_table("photos")
     with op.batch_alter_table("memberships", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_memberships_user_id"))
         batch_op.drop_index(batch_op.f("ix_memberships_me_person_id"))
@@ -491,6 +528,7 @@ def downgrade() -> None:
 
     op.drop_table("asked_questions")
     with op.batch_alter_table("stories", schema=None) as batch_op:
+        batch_op.drop_index("ix_stories_feed_order")
         batch_op.drop_index(batch_op.f("ix_stories_created_by"))
         batch_op.drop_index(batch_op.f("ix_stories_circle_id"))
 
