@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+import threading
+from dataclasses import dataclass, field
 
 from rowan.clock import Clock
 from rowan.database import Database
@@ -18,6 +19,7 @@ class AppContext:
     email_gateway: EmailGateway
     telegram_gateway: TelegramGateway
     photo_storage: PhotoStorage
+    shutdown_requested: threading.Event = field(default_factory=threading.Event)
 
 
 def create_context(settings: Settings, clock: Clock) -> AppContext:

@@ -1,6 +1,7 @@
 """The Telegram Bot API. This is the only module that reads the bot token."""
 
 import logging
+import time
 from collections.abc import Mapping
 from http import HTTPStatus
 
@@ -18,6 +19,8 @@ from rowan.settings import Settings
 DEFAULT_TIMEOUT_SECONDS = 10.0
 # In UTF-16 code units.
 MAX_MESSAGE_LENGTH = 4096
+# A longer retry_after is left to the caller's retry schedule.
+MAX_RATE_LIMIT_WAIT_SECONDS = 5
 
 # At level INFO httpx logs each request URL, which contains the bot token.
 logging.getLogger("httpx").setLevel(logging.WARNING)
@@ -27,7 +30,7 @@ class ChatLostError(PermanentDeliveryError):
     """The user blocked the bot or deleted the chat."""
 
 
-class RateLimitedError(ChannelUnavailableError):
+class FloodControlError(ChannelUnavailableError):
     def __init__(self, retry_after_seconds: int) -> None:
         super().__init__(f"Bot API replied with status 429, retry_after={retry_after_seconds}")
         self.retry_after_seconds = retry_after_seconds
@@ -68,12 +71,16 @@ class _Bot(BaseModel):
     username: str
 
 
+def get_message_length(text: str) -> int:
+    return len(text.encode("utf-16-le")) // 2
+
+
 def _classify_failure(status_code: int, body: _ResponseBody) -> DeliveryError:
     description = f"Bot API replied with status {status_code}: {body.description}"
     if status_code == HTTPStatus.FORBIDDEN or "chat not found" in body.description:
         return ChatLostError(description)
     if status_code == HTTPStatus.TOO_MANY_REQUESTS:
-        return RateLimitedError(body.parameters.retry_after)
+        return FloodControlError(body.parameters.retry_after)
     if status_code == HTTPStatus.BAD_REQUEST:
         return PermanentDeliveryError(description)
     # A revoked token (401, 404), a second poller (409) or an outage (5xx).
@@ -101,10 +108,18 @@ class TelegramGateway:
 
     def send_message(self, chat_id: int, text: str) -> None:
         """Send `text`, at most MAX_MESSAGE_LENGTH long, without markup parsing."""
-        self._call_method(
-            "sendMessage",
-            {"chat_id": chat_id, "text": text, "link_preview_options": {"is_disabled": True}},
-        )
+        parameters: dict[str, JsonValue] = {
+            "chat_id": chat_id,
+            "text": text,
+            "link_preview_options": {"is_disabled": True},
+        }
+        try:
+            self._call_method("sendMessage", parameters)
+        except FloodControlError as error:
+            if error.retry_after_seconds > MAX_RATE_LIMIT_WAIT_SECONDS:
+                raise
+            time.sleep(error.retry_after_seconds)
+            self._call_method("sendMessage", parameters)
 
     def get_updates(self, offset: int, poll_seconds: int) -> list[TelegramUpdate]:
         """Confirm the updates before `offset` and wait up to `poll_seconds` for later ones."""

@@ -1,3 +1,4 @@
+import threading
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import UTC
@@ -6,6 +7,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from rowan.context import AppContext
 from rowan.jobs.cleanup import clean_up
+from rowan.jobs.telegram_updates import poll_telegram
 
 # Each job is also a `rowan` command of the same name.
 JOBS: dict[str, Callable[[AppContext], object]] = {
@@ -15,14 +17,21 @@ JOBS: dict[str, Callable[[AppContext], object]] = {
 
 @contextmanager
 def run_background_jobs(context: AppContext) -> Iterator[None]:
-    """Run every job on each quarter hour. On exit, wait for the runs in progress."""
+    """Run every job on each quarter hour, and poll Telegram.
+
+    On exit, a run in progress finishes its current message and leaves the rest to the next run.
+    """
     scheduler = BackgroundScheduler(timezone=UTC)
     for name, job in JOBS.items():
         scheduler.add_job(
             job, "cron", minute="*/15", args=[context], name=name, misfire_grace_time=None
         )
     scheduler.start()
+    if context.telegram_gateway.is_configured:
+        # A daemon, so that exit does not wait for a long poll. Telegram resends its updates.
+        threading.Thread(target=poll_telegram, args=[context], daemon=True).start()
     try:
         yield
     finally:
+        context.shutdown_requested.set()
         scheduler.shutdown()

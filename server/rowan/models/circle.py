@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from rowan.domain.enums import CircleType, Role
 from rowan.models.base import Base
+from rowan.models.reminder_changes import ReminderChangeFlag
 
 
 class Circle(Base):
@@ -21,7 +22,7 @@ class Circle(Base):
     created_at: Mapped[datetime]
 
 
-class Membership(Base):
+class Membership(ReminderChangeFlag, Base):
     __tablename__ = "memberships"
 
     circle_id: Mapped[UUID] = mapped_column(

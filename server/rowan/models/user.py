@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, String
@@ -6,9 +6,10 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from rowan.domain.enums import Locale
 from rowan.models.base import Base
+from rowan.models.reminder_changes import ReminderChangeFlag
 
 
-class User(Base):
+class User(ReminderChangeFlag, Base):
     __tablename__ = "users"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -23,6 +24,9 @@ class User(Base):
     telegram_chat_id: Mapped[int | None] = mapped_column(BigInteger, index=True)
     telegram_link_token: Mapped[str | None] = mapped_column(unique=True)
     telegram_link_expires_at: Mapped[datetime | None]
+    # The last local date for which every due reminder was settled.
+    reminders_checked_on: Mapped[date | None]
+    test_reminder_requested_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 

@@ -47,12 +47,18 @@ def upgrade() -> None:
         sa.Column("telegram_chat_id", sa.BigInteger(), nullable=True),
         sa.Column("telegram_link_token", sa.String(), nullable=True),
         sa.Column("telegram_link_expires_at", sa.DateTime(), nullable=True),
+        sa.Column("reminders_checked_on", sa.Date(), nullable=True),
+        sa.Column("test_reminder_requested_at", sa.DateTime(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("has_reminder_changes", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("telegram_link_token", name=op.f("uq_users_telegram_link_token")),
     )
     with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_users_has_reminder_changes"), ["has_reminder_changes"], unique=False
+        )
         batch_op.create_index(
             batch_op.f("ix_users_telegram_chat_id"), ["telegram_chat_id"], unique=False
         )
@@ -242,6 +248,7 @@ def upgrade() -> None:
         ),
         sa.Column("me_person_id", sa.Uuid(), nullable=True),
         sa.Column("joined_at", sa.DateTime(), nullable=False),
+        sa.Column("has_reminder_changes", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["circle_id"], ["circles.id"], name=op.f("fk_memberships_circle_id"), ondelete="CASCADE"
         ),
@@ -257,6 +264,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("circle_id", "user_id", name=op.f("pk_memberships")),
     )
     with op.batch_alter_table("memberships", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_memberships_has_reminder_changes"),
+            ["has_reminder_changes"],
+            unique=False,
+        )
         batch_op.create_index(
             batch_op.f("ix_memberships_me_person_id"), ["me_person_id"], unique=False
         )
@@ -482,8 +494,60 @@ def upgrade() -> None:
     with op.batch_alter_table("date_mutes", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_date_mutes_user_id"), ["user_id"], unique=False)
 
+    op.create_table(
+        "reminder_logs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("occurrence_date", sa.Date(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("offset", sa.Integer(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "telegram", name="reminderchannel", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "sent", "failed", name="deliverystatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempts", sa.Integer(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["date_events.id"],
+            name=op.f("fk_reminder_logs_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reminder_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id",
+            "occurrence_date",
+            "event_id",
+            "offset",
+            "channel",
+            name=op.f("pk_reminder_logs"),
+        ),
+    )
+    with op.batch_alter_table("reminder_logs", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_reminder_logs_event_id"), ["event_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_reminder_logs_occurrence_date"), ["occurrence_date"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_reminder_logs_status"), ["status"], unique=False)
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("reminder_logs", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_reminder_logs_status"))
+        batch_op.drop_index(batch_op.f("ix_reminder_logs_occurrence_date"))
+        batch_op.drop_index(batch_op.f("ix_reminder_logs_event_id"))
+
+    op.drop_table("reminder_logs")
     with op.batch_alter_table("date_mutes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_date_mutes_user_id"))
 
@@ -519,6 +583,7 @@ def downgrade() -> None:
     with op.batch_alter_table("memberships", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_memberships_user_id"))
         batch_op.drop_index(batch_op.f("ix_memberships_me_person_id"))
+        batch_op.drop_index(batch_op.f("ix_memberships_has_reminder_changes"))
 
     op.drop_table("memberships")
     with op.batch_alter_table("asked_questions", schema=None) as batch_op:
@@ -554,6 +619,7 @@ def downgrade() -> None:
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_users_time_zone"))
         batch_op.drop_index(batch_op.f("ix_users_telegram_chat_id"))
+        batch_op.drop_index(batch_op.f("ix_users_has_reminder_changes"))
 
     op.drop_table("users")
     with op.batch_alter_table("sign_in_codes", schema=None) as batch_op:

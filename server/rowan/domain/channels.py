@@ -1,0 +1,6 @@
+from enum import StrEnum
+
+
+class ReminderChannel(StrEnum):
+    EMAIL = "email"
+    TELEGRAM = "telegram"
