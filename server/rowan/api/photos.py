@@ -4,14 +4,24 @@ from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter, Response, UploadFile
+from fastapi.responses import StreamingResponse
 
-from rowan.api.dependencies import Context, CurrentViewer, DbSession, DetachedViewer
+from rowan.api.dependencies import (
+    Context,
+    CurrentUser,
+    CurrentViewer,
+    DbSession,
+    DetachedViewer,
+    Now,
+)
 from rowan.domain.images import PhotoSize
 from rowan.domain.limits import MAX_PHOTO_BYTES
 from rowan.schemas.photos import PhotoRead, PortraitUpdate
 from rowan.services import photos
+from rowan.services.export import build_export
+from rowan.services.export_archive import stream_export_archive
 
-router = APIRouter(prefix="/circles/{circle_id}", tags=["photos"])
+router = APIRouter(tags=["photos"])
 
 _MULTIPART_OVERHEAD_BYTES = 4096
 
@@ -20,7 +30,7 @@ _upload_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="photo-u
 
 
 @router.post(
-    "/photos",
+    "/circles/{circle_id}/photos",
     status_code=HTTPStatus.CREATED,
     max_body_size=MAX_PHOTO_BYTES + _MULTIPART_OVERHEAD_BYTES,
 )
@@ -31,7 +41,7 @@ async def upload_photo(file: UploadFile, viewer: DetachedViewer, context: Contex
 
 
 @router.get(
-    "/photos/{photo_id}",
+    "/circles/{circle_id}/photos/{photo_id}",
     responses={HTTPStatus.OK.value: {"content": {"image/jpeg": {}}}},
     response_class=Response,
 )
@@ -46,7 +56,7 @@ def get_photo(
     return Response(content, media_type="image/jpeg")
 
 
-@router.put("/people/{person_id}/portrait", status_code=HTTPStatus.NO_CONTENT)
+@router.put("/circles/{circle_id}/people/{person_id}/portrait", status_code=HTTPStatus.NO_CONTENT)
 def set_portrait(
     person_id: UUID,
     payload: PortraitUpdate,
@@ -57,8 +67,26 @@ def set_portrait(
     photos.set_portrait(session, viewer, context.photo_storage, person_id, payload.photo_id)
 
 
-@router.delete("/people/{person_id}/portrait", status_code=HTTPStatus.NO_CONTENT)
+@router.delete(
+    "/circles/{circle_id}/people/{person_id}/portrait", status_code=HTTPStatus.NO_CONTENT
+)
 def delete_portrait(
     person_id: UUID, session: DbSession, viewer: CurrentViewer, context: Context
 ) -> None:
     photos.set_portrait(session, viewer, context.photo_storage, person_id, None)
+
+
+@router.get(
+    "/me/export/archive",
+    responses={HTTPStatus.OK.value: {"content": {"application/zip": {}}}},
+    response_class=Response,
+)
+def export_my_archive(
+    session: DbSession, user: CurrentUser, now: Now, context: Context
+) -> Response:
+    """Stream a ZIP file with the export document and the photos that it names."""
+    return StreamingResponse(
+        stream_export_archive(build_export(session, user, now), context.photo_storage),
+        media_type="application/zip",
+        headers={"Content-Disposition": 'attachment; filename="rowan-export.zip"'},
+    )
