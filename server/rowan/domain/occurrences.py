@@ -16,6 +16,8 @@ from rowan.domain.recurrence import (
 )
 from rowan.domain.rules import MAX_YEAR, MIN_YEAR, LunarRule, Rule
 
+# The kinds that the server keeps in step with Person.birth and Person.death.
+PERSON_DATE_KINDS = (DateKind.BIRTHDAY, DateKind.REMEMBRANCE)
 DEFAULT_OFFSETS_DAYS = (3, 0)
 MAX_OFFSET_DAYS = 30
 MAX_OFFSET_COUNT = 5
@@ -147,7 +149,7 @@ def _count_years(event: EventDetails, day: date) -> int | None:
 
 def _get_start_date(event: EventDetails, base_year: int) -> date | None:
     """Return the day of birth or death, or else the rule's first date in `base_year`."""
-    if event.person is not None and event.kind in (DateKind.BIRTHDAY, DateKind.REMEMBRANCE):
+    if event.person is not None and event.kind in PERSON_DATE_KINDS:
         value = event.person.birth if event.kind is DateKind.BIRTHDAY else event.person.death
         if value is not None and value.year and value.month and value.day:
             return date(value.year, value.month, value.day)

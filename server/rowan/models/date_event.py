@@ -1,19 +1,49 @@
-from datetime import time
-from typing import Any
+import json
+from dataclasses import asdict
+from datetime import date, time
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey
+from sqlalchemy import JSON, Dialect, ForeignKey, Index, Text, TypeDecorator
 from sqlalchemy.orm import Mapped, mapped_column
 
+from rowan.domain.date_value import DateValue
 from rowan.domain.enums import DateKind, DatePrecision, RuleType
+from rowan.domain.occurrences import DEFAULT_OFFSETS_DAYS
+from rowan.domain.rules import Rule, build_rule
 from rowan.models.base import Base
 from rowan.models.circle_record import CircleRecord
 
-DEFAULT_OFFSETS_DAYS = (3, 0)
+
+class RuleJson(TypeDecorator[Rule]):
+    """Stores rule_type with the rule's fields. Equal rules have equal text, so SQL can compare."""
+
+    impl = Text
+    cache_ok = True
+
+    def process_bind_param(self, value: Rule | None, dialect: Dialect) -> str | None:
+        if value is None:
+            return None
+        fields = {"rule_type": value.rule_type, **asdict(value)}
+        return json.dumps(fields, default=date.isoformat, separators=(",", ":"), sort_keys=True)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> Rule | None:
+        return None if value is None else _parse_rule(value)
+
+
+# Rules are immutable, and any number of dates share a few hundred of them.
+@lru_cache(maxsize=8192)
+def _parse_rule(text: str) -> Rule:
+    fields = json.loads(text)
+    if "date" in fields:
+        fields["date"] = date.fromisoformat(fields["date"])
+    return build_rule(RuleType(fields.pop("rule_type")), fields)
 
 
 class DateEvent(CircleRecord, Base):
     __tablename__ = "date_events"
+    # Covers the query for the distinct rules of all circles.
+    __table_args__ = (Index(None, "rule", "deleted_at"),)
 
     person_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("people.id", ondelete="CASCADE"), index=True
@@ -23,19 +53,24 @@ class DateEvent(CircleRecord, Base):
     )
     kind: Mapped[DateKind]
     title: Mapped[str]
-    rule_type: Mapped[RuleType]
-    rule: Mapped[dict[str, Any]] = mapped_column(JSON)
+    rule: Mapped[Rule] = mapped_column(RuleJson)
     start_time: Mapped[time | None]
     duration_min: Mapped[int | None]
-    # The zone of start_time: the creator's.
+    # The zone of start_time: that of the member who first set it.
     time_zone: Mapped[str | None]
     year_precision: Mapped[DatePrecision] = mapped_column(default=DatePrecision.YEAR)
     base_year: Mapped[int | None]
     offsets_days: Mapped[list[int]] = mapped_column(
         JSON, default=lambda: list(DEFAULT_OFFSETS_DAYS)
     )
+    # The Person.birth or Person.death that this event was last derived from.
+    source_date: Mapped[DateValue | None]
     # Such an event is restored with its person and is not listed in Recently deleted.
     is_deleted_with_person: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def rule_type(self) -> RuleType:
+        return self.rule.rule_type
 
 
 class DateMute(Base):

@@ -1,39 +1,97 @@
-"""Keeps a person's birthday DateEvent in step with Person.birth, its only source."""
+"""Keeps a person's birthday and remembrance DateEvents in step with Person.birth and .death."""
 
-from datetime import datetime
+from collections.abc import Sequence
+from datetime import date, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from rowan.domain.enums import DateKind, DatePrecision, RuleType
+from rowan.domain.date_value import DateValue
+from rowan.domain.enums import DateKind, DatePrecision
+from rowan.domain.occurrences import PERSON_DATE_KINDS
+from rowan.domain.recurrence import derive_rule
+from rowan.domain.rules import FixedRule, LunarRule, Rule
 from rowan.models.date_event import DateEvent
 from rowan.models.person import Person
 
 
 def sync_person_events(session: Session, person: Person, now: datetime) -> None:
-    event = session.scalar(
+    sync_people_events(session, [person], now)
+
+
+def sync_people_events(session: Session, people: Sequence[Person], now: datetime) -> None:
+    """Use one SELECT and batched writes. `people` must be stored, but may be transient objects."""
+    events = session.scalars(
         select(DateEvent).where(
-            DateEvent.person_id == person.id, DateEvent.kind == DateKind.BIRTHDAY
+            DateEvent.person_id.in_([person.id for person in people]),
+            DateEvent.kind.in_(PERSON_DATE_KINDS),
         )
     )
-    birth = person.birth
-    if birth is None or birth.precision != DatePrecision.DAY:
-        if event is not None:
-            session.delete(event)
-        return
+    events_by_key = {(event.person_id, event.kind): event for event in events}
+    for person in people:
+        for kind in PERSON_DATE_KINDS:
+            event = events_by_key.get((person.id, kind))
+            if event is not None:
+                _update_event(session, event, person, now)
+                continue
+            rule = build_fixed_rule(get_person_date(person, kind))
+            if rule is not None and (kind is DateKind.BIRTHDAY or person.remembrance_on):
+                session.add(build_person_event(person, kind, rule, now))
 
-    if event is None:
-        event = DateEvent(
-            circle_id=person.circle_id,
-            created_by=person.created_by,
-            created_at=now,
-            person_id=person.id,
-            kind=DateKind.BIRTHDAY,
-            rule_type=RuleType.FIXED,
-        )
-        session.add(event)
+
+def get_person_date(person: Person, kind: DateKind) -> DateValue | None:
+    return person.birth if kind is DateKind.BIRTHDAY else person.death
+
+
+def build_fixed_rule(value: DateValue | None) -> FixedRule | None:
+    if value is None or value.month is None or value.day is None:
+        return None
+    return FixedRule(value.month, value.day)
+
+
+def build_person_event(person: Person, kind: DateKind, rule: Rule, now: datetime) -> DateEvent:
+    event = DateEvent(
+        circle_id=person.circle_id,
+        created_by=person.created_by,
+        created_at=now,
+        updated_at=now,
+        person_id=person.id,
+        kind=kind,
+        rule=rule,
+    )
+    _copy_person_values(event, person)
+    return event
+
+
+def _update_event(session: Session, event: DateEvent, person: Person, now: datetime) -> None:
+    value = get_person_date(person, event.kind)
+    if value == event.source_date and person.first_name == event.title:
+        return
+    if value != event.source_date:
+        rule = _derive_updated_rule(event.rule, value)
+        if rule is None:
+            session.delete(event)
+            return
+        event.rule = rule
+    _copy_person_values(event, person)
+    event.mark_updated(now)
+
+
+def _derive_updated_rule(rule: Rule, value: DateValue | None) -> Rule | None:
+    """A lunar rule follows a corrected full date, and outlives a date that is only partly known."""
+    if value is None:
+        return None
+    if not isinstance(rule, LunarRule):
+        return build_fixed_rule(value)
+    if value.year and value.month and value.day:
+        return derive_rule(rule.rule_type, date(value.year, value.month, value.day)) or rule
+    return rule
+
+
+def _copy_person_values(event: DateEvent, person: Person) -> None:
+    value = get_person_date(person, event.kind)
+    is_approximate = value is not None and value.precision is DatePrecision.APPROX_YEAR
     event.title = person.first_name
-    event.base_year = birth.year
-    event.updated_at = now
-    if event.rule_type == RuleType.FIXED:
-        event.rule = {"month": birth.month, "day": birth.day}
+    event.source_date = value
+    event.base_year = value.year if value else None
+    event.year_precision = DatePrecision.APPROX_YEAR if is_approximate else DatePrecision.YEAR

@@ -9,6 +9,23 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "holiday_cache",
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column("region", sa.String(), nullable=False),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "ru", name="locale", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("items", sa.JSON(), nullable=False),
+        sa.Column("package_version", sa.String(), nullable=False),
+        sa.Column("fetched_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "country", "region", "locale", "year", name=op.f("pk_holiday_cache")
+        ),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -407,23 +424,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("title", sa.String(), nullable=False),
-        sa.Column(
-            "rule_type",
-            sa.Enum(
-                "fixed",
-                "nth_weekday",
-                "easter_offset",
-                "hebrew",
-                "islamic",
-                "chinese",
-                "one_time",
-                name="ruletype",
-                native_enum=False,
-                length=20,
-            ),
-            nullable=False,
-        ),
-        sa.Column("rule", sa.JSON(), nullable=False),
+        sa.Column("rule", sa.Text(), nullable=False),
         sa.Column("start_time", sa.Time(), nullable=True),
         sa.Column("duration_min", sa.Integer(), nullable=True),
         sa.Column("time_zone", sa.String(), nullable=True),
@@ -442,6 +443,7 @@ def upgrade() -> None:
         ),
         sa.Column("base_year", sa.Integer(), nullable=True),
         sa.Column("offsets_days", sa.JSON(), nullable=False),
+        sa.Column("source_date", sa.Text(), nullable=True),
         sa.Column("is_deleted_with_person", sa.Boolean(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -474,6 +476,9 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_date_events_person_id"), ["person_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_date_events_relation_id"), ["relation_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_date_events_rule_deleted_at"), ["rule", "deleted_at"], unique=False
         )
 
     op.create_table(
@@ -553,6 +558,7 @@ def downgrade() -> None:
 
     op.drop_table("date_mutes")
     with op.batch_alter_table("date_events", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_date_events_rule_deleted_at"))
         batch_op.drop_index(batch_op.f("ix_date_events_relation_id"))
         batch_op.drop_index(batch_op.f("ix_date_events_person_id"))
         batch_op.drop_index(batch_op.f("ix_date_events_created_by"))
@@ -627,3 +633,4 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_sign_in_codes_client_address"))
 
     op.drop_table("sign_in_codes")
+    op.drop_table("holiday_cache")
