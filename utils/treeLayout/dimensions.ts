@@ -1,0 +1,12 @@
+export const CARD_WIDTH = 104;
+export const CARD_HEIGHT = 116;
+export const WAYPOINT_WIDTH = 8;
+
+export const PARTNER_GAP = 24;
+export const SIBLING_GAP = 20;
+export const FAMILY_GAP = 40;
+export const ROW_GAP = 60;
+export const ROW_PITCH = CARD_HEIGHT + ROW_GAP;
+
+/** The margin around the whole tree, which holds the outermost "+N" buttons. */
+export const TREE_PADDING = 48;
