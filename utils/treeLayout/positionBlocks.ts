@@ -43,7 +43,9 @@ export function positionBlocks(orderedBlocks: Block[], families: Family[]): void
 function createMeasurer(family: Family): () => number {
   const stemOffset = getStemX(family) - family.block.x;
   // The order within a row is final, so the outermost children stay the same.
-  const children = family.children.map(({ node }) => node).sort((a, b) => getNodeCentreX(a) - getNodeCentreX(b));
+  const children = family.children
+    .map(({ node }) => node)
+    .sort((a, b) => getNodeCentreX(a) - getNodeCentreX(b));
   const outerChildren = [...children.slice(0, 1), ...children.slice(-1)];
   return () => family.block.x + stemOffset - computeMidpoint(outerChildren.map(getNodeCentreX));
 }

@@ -30,9 +30,9 @@ export function selectVisibleIds(
   for (const branch of expandedBranches) {
     if (visibleIds.has(branch.personId)) {
       listBranchIds(index, branch).forEach((id) => visibleIds.add(id));
+      addCoParents(index, visibleIds);
     }
   }
-  addCoParents(index, visibleIds);
   return visibleIds;
 }
 
