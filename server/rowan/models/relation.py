@@ -4,6 +4,7 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rowan.domain.enums import RelationQualifier, RelationType
+from rowan.domain.relation_rules import RelationLink
 from rowan.models.base import Base
 from rowan.models.circle_record import CircleRecord
 
@@ -19,4 +20,10 @@ class Relation(CircleRecord, Base):
     to_person: Mapped[UUID] = mapped_column(ForeignKey("people.id", ondelete="CASCADE"), index=True)
     type: Mapped[RelationType]
     qualifier: Mapped[RelationQualifier]
+    # Set on every parent relation of a twin.
     twin_group: Mapped[UUID | None]
+
+    def to_link(self) -> RelationLink:
+        return RelationLink(
+            self.from_person, self.to_person, self.type, self.qualifier, self.twin_group
+        )

@@ -3,11 +3,14 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from rowan.authorization import Viewer
 from rowan.domain.enums import Locale
-from rowan.domain.kinship import FamilyGraph, compute_labels
+from rowan.domain.kinship import FamilyGraph, compute_chain, compute_labels
 from rowan.domain.relation_rules import RelationLink
 from rowan.models.person import Person
 from rowan.models.relation import Relation
+from rowan.schemas.relations import LabelledPerson, PersonKinship
+from rowan.services.records import get_record
 
 
 def load_relation_links(session: Session, circle_id: UUID) -> list[RelationLink]:
@@ -24,6 +27,7 @@ def load_relation_links(session: Session, circle_id: UUID) -> list[RelationLink]
 
 
 def load_family_graph(session: Session, circle_id: UUID) -> FamilyGraph:
+    """Load the graph in two statements. One graph serves every viewer of the circle."""
     people = session.execute(
         select(Person.id, Person.gender, Person.is_placeholder).where(Person.circle_id == circle_id)
     ).all()
@@ -37,6 +41,24 @@ def load_family_graph(session: Session, circle_id: UUID) -> FamilyGraph:
 def get_kinship_labels(
     session: Session, circle_id: UUID, viewer_person_id: UUID | None, locale: Locale
 ) -> dict[UUID, str]:
+    """Return labels by person ID. The viewer's own person and people with no path are absent."""
     if viewer_person_id is None:
         return {}
     return compute_labels(load_family_graph(session, circle_id), viewer_person_id, locale)
+
+
+def get_person_kinship(session: Session, viewer: Viewer, person_id: UUID) -> PersonKinship:
+    person = get_record(session, viewer, Person, person_id)
+    graph = load_family_graph(session, viewer.circle.id)
+    locale = viewer.user.locale
+    me_person_id = viewer.membership.me_person_id
+
+    labels = compute_labels(graph, person.id, locale)
+    chain = compute_chain(graph, me_person_id, person.id, locale) if me_person_id else []
+    return PersonKinship(
+        close_relatives=[
+            LabelledPerson(person_id=relative_id, label=labels[relative_id])
+            for relative_id in sorted(graph.get_close_relative_ids(person.id))
+        ],
+        chain=[LabelledPerson.model_validate(link) for link in chain],
+    )

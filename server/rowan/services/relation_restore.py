@@ -1,7 +1,7 @@
 from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
-from rowan.domain.relation_rules import RelationChecker, RelationLink
+from rowan.domain.relation_rules import RelationChecker
 from rowan.models.person import Person
 from rowan.models.relation import Relation
 from rowan.services.kinship import load_relation_links
@@ -20,15 +20,13 @@ def restore_person_relations(session: Session, person: Person) -> int:
             Relation.from_person.in_(live_person_ids),
             Relation.to_person.in_(live_person_ids),
         )
+        .order_by(Relation.created_at, Relation.id)
         .execution_options(include_deleted=True)
     ).all()
     checker = RelationChecker(load_relation_links(session, person.circle_id))
     skipped_count = 0
     for relation in relations:
-        link = RelationLink(
-            relation.from_person, relation.to_person, relation.type, relation.qualifier
-        )
-        if checker.add_if_valid(link) is None:
+        if checker.add_if_valid(relation.to_link()) is None:
             relation.deleted_at = None
         else:
             session.delete(relation)

@@ -59,6 +59,19 @@ class FamilyGraph:
             and step.to_person not in self.placeholder_ids
         }
 
+    def get_close_relative_ids(self, person_id: UUID) -> set[UUID]:
+        """Return the parents, partners, children and siblings that are not placeholders."""
+        steps = self.get_steps(person_id)
+        sibling_ids = {
+            parent_step.to_person
+            for step in steps
+            if step.direction == Direction.PARENT
+            for parent_step in self.get_steps(step.to_person)
+            if parent_step.direction == Direction.CHILD
+        }
+        relative_ids = {step.to_person for step in steps} | sibling_ids
+        return relative_ids.difference(self.placeholder_ids, [person_id])
+
     def _add_link(self, link: RelationLink) -> None:
         from_person, to_person, relation_type, qualifier, twin_group = link
         if relation_type == RelationType.PARENT:
