@@ -1,6 +1,6 @@
 import { AxiosError, isAxiosError } from 'axios';
 
-type ErrorBody = { code?: string; field_errors?: Record<string, string> };
+type ErrorBody = { code?: string; field_errors?: { field: string; code: string }[] };
 
 function getErrorBody(error: unknown): ErrorBody | undefined {
   return isAxiosError<ErrorBody>(error) ? error.response?.data : undefined;
@@ -18,7 +18,8 @@ export function getErrorCode(error: unknown): string | undefined {
 
 /** Returns the error code of each rejected request field. */
 export function getFieldErrorCodes(error: unknown): Record<string, string> {
-  return getErrorBody(error)?.field_errors ?? {};
+  const fieldErrors = getErrorBody(error)?.field_errors ?? [];
+  return Object.fromEntries(fieldErrors.map(({ field, code }) => [field, code]));
 }
 
 export function isOfflineError(error: unknown): boolean {

@@ -42,4 +42,13 @@ export const common = {
     description: 'The link may be old or incomplete.',
     action: 'Go to the start',
   },
+  errors: {
+    required: 'Please fill this in.',
+    too_long: 'That is too long.',
+    owner_only: 'Only the owner of the circle can do that.',
+    not_record_creator: 'You can change only what you added. Ask the owner for editing rights.',
+    circle_not_found: 'This circle is no longer available to you.',
+    email_unavailable: "We couldn't send the e-mail. Please try again in a few minutes.",
+    storage_unavailable: "We couldn't save that just now. Please try again in a few minutes.",
+  },
 };

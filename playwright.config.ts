@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/chromium';
+import type { TestOptions, WorkerOptions } from './e2e/support/fixtures';
+
+export default defineConfig<TestOptions, WorkerOptions>({
+  globalSetup: './e2e/support/exportPreview.ts',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    contextOptions: { reducedMotion: 'reduce' },
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testDir: './e2e/flows' },
+    { name: 'screenshots-en', testDir: './e2e/screenshots', use: { hasDemoData: true } },
+    {
+      name: 'screenshots-ru',
+      testDir: './e2e/screenshots',
+      use: { hasDemoData: true, appLocale: 'ru', locale: 'ru-RU' },
+    },
+  ],
+});
