@@ -23,7 +23,11 @@ function getApiUrl(): string {
 /** Android limits AsyncStorage, which holds the offline cache, to 6 MB by default. */
 function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
   return withGradleProperties(config, (gradleConfig) => {
-    gradleConfig.modResults.push({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' });
+    gradleConfig.modResults.push({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '64',
+    });
     return gradleConfig;
   });
 }
@@ -69,7 +73,10 @@ export default withLargerAsyncStorage({
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'ru'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: palettes.light.primary }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palettes.light.primary },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

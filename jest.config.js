@@ -14,12 +14,13 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.ts?(x)'],
-    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/app/package.json'],
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/app/dist/'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test-support/emptyModule.ts',
       '^@/(.*)$': '<rootDir>/$1',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test-support/mockModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test-support/resetAppState.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     clearMocks: true,
   };

@@ -18,6 +18,16 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = {
+    version: '1.0.0',
+    scheme: 'rowan',
+    extra: { apiUrl: 'https://api.example.com' },
+  };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
+});
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('expo-localization', () => ({

@@ -4,7 +4,8 @@ export const permissionTexts = {
     NSCameraUsageDescription: 'Take a photo for a story or a portrait.',
     NSContactsUsageDescription:
       'Pick people and their birthdays from your contacts. Only those you pick are saved.',
-    NSPhotoLibraryUsageDescription: 'Add photos to stories and portraits. Only your circle sees them.',
+    NSPhotoLibraryUsageDescription:
+      'Add photos to stories and portraits. Only your circle sees them.',
   },
   ru: {
     NSCameraUsageDescription: 'Чтобы сделать снимок для истории или портрета.',

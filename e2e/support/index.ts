@@ -1,4 +1,11 @@
 export { expect } from '@playwright/test';
 
 export { test } from './fixtures';
-export { createCircle, createEmailAddress, joinCircle, readSignInCode, type TestUser } from './users';
+export { completeProfileSetup, signInWithCode } from './signIn';
+export {
+  createCircle,
+  createEmailAddress,
+  joinCircle,
+  readSignInCode,
+  type TestUser,
+} from './users';

@@ -11,7 +11,11 @@ export const API_PATH = '/api';
 
 export type PreviewServer = { url: string; stop: () => void };
 
-function forwardRequest(url: string, request: http.IncomingMessage, response: http.ServerResponse): void {
+function forwardRequest(
+  url: string,
+  request: http.IncomingMessage,
+  response: http.ServerResponse,
+): void {
   const options = { method: request.method, headers: request.headers, agent: false };
   const apiRequest = http.request(url, options, (apiResponse) => {
     response.writeHead(apiResponse.statusCode ?? 502, apiResponse.headers);

@@ -31,7 +31,11 @@ export async function readSignInCode(server: ApiServer, email: string): Promise<
 }
 
 /** Creates a circle that `owner` owns, and returns its ID. */
-export async function createCircle(owner: TestUser, name = 'Smiths', type = 'family'): Promise<string> {
+export async function createCircle(
+  owner: TestUser,
+  name = 'Smiths',
+  type = 'family',
+): Promise<string> {
   const circle = await owner.api.post('/circles', { name, type });
   return circle.id;
 }

@@ -1,6 +1,6 @@
 import { AxiosError, isAxiosError } from 'axios';
 
-type ErrorBody = { code?: string; field_errors?: { field: string; code: string }[] };
+type ErrorBody = { code?: string; field_errors?: Record<string, string> };
 
 function getErrorBody(error: unknown): ErrorBody | undefined {
   return isAxiosError<ErrorBody>(error) ? error.response?.data : undefined;
@@ -18,8 +18,7 @@ export function getErrorCode(error: unknown): string | undefined {
 
 /** Returns the error code of each rejected request field. */
 export function getFieldErrorCodes(error: unknown): Record<string, string> {
-  const fieldErrors = getErrorBody(error)?.field_errors ?? [];
-  return Object.fromEntries(fieldErrors.map(({ field, code }) => [field, code]));
+  return getErrorBody(error)?.field_errors ?? {};
 }
 
 export function isOfflineError(error: unknown): boolean {

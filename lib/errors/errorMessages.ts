@@ -1,6 +1,12 @@
 import { catalogs, type Translate, type TranslationKey } from '@/constants/locales';
 
-import { getErrorCode, getErrorStatus, isOfflineError, isTimeoutError } from './apiError';
+import {
+  getErrorCode,
+  getErrorStatus,
+  getFieldErrorCodes,
+  isOfflineError,
+  isTimeoutError,
+} from './apiError';
 
 const KEYS_BY_STATUS: Record<number, TranslationKey> = {
   401: 'common.failures.signedOut',
@@ -12,8 +18,11 @@ const KEYS_BY_STATUS: Record<number, TranslationKey> = {
   429: 'common.failures.rateLimited',
 };
 
+/** Their messages make sense only beside the field. */
+const GENERIC_FIELD_CODES = ['required', 'too_long', 'invalid'];
+
 /** Searches the `errors` object of every namespace for a server error code. */
-export function findErrorKey(code: string | undefined): TranslationKey | undefined {
+function findErrorKey(code: string | undefined): TranslationKey | undefined {
   for (const [namespace, catalog] of Object.entries<object>(catalogs.en)) {
     if (code && 'errors' in catalog && Object.hasOwn(catalog.errors as object, code)) {
       return `${namespace}.errors.${code}` as TranslationKey;
@@ -30,6 +39,23 @@ export function getErrorMessage(error: unknown, t: Translate): string {
   if (isTimeoutError(error)) {
     return t('common.failures.timeout');
   }
+  const [fieldErrorKey] = Object.values(getFieldErrorCodes(error))
+    .filter((code) => !GENERIC_FIELD_CODES.includes(code))
+    .map(findErrorKey);
   const statusKey = KEYS_BY_STATUS[getErrorStatus(error) ?? 0];
-  return t(findErrorKey(getErrorCode(error)) ?? statusKey ?? 'common.failures.unexpected');
+  return t(
+    findErrorKey(getErrorCode(error)) ?? fieldErrorKey ?? statusKey ?? 'common.failures.unexpected',
+  );
+}
+
+/** Returns a message for each rejected request field. A nested field counts as its parent. */
+export function getFieldErrorMessages(
+  error: unknown,
+  t: Translate,
+): Partial<Record<string, string>> {
+  const entries = Object.entries(getFieldErrorCodes(error)).map(([fieldPath, code]) => [
+    fieldPath.split('.')[0],
+    t(findErrorKey(code) ?? 'common.failures.invalidField'),
+  ]);
+  return Object.fromEntries(entries);
 }

@@ -1,3 +1,3 @@
 export { getErrorCode, getErrorStatus, getFieldErrorCodes, isOfflineError } from './apiError';
-export { getErrorMessage } from './errorMessages';
+export { getErrorMessage, getFieldErrorMessages } from './errorMessages';
 export { reportError, type FormErrorTarget } from './reportError';

@@ -3,8 +3,8 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { translate } from '@/lib/i18n';
 import { showToast } from '@/lib/stores/toast';
 
-import { getFieldErrorCodes, isTemporaryError } from './apiError';
-import { findErrorKey, getErrorMessage } from './errorMessages';
+import { isTemporaryError } from './apiError';
+import { getErrorMessage, getFieldErrorMessages } from './errorMessages';
 
 export type FormErrorTarget<Values extends FieldValues> = Pick<
   UseFormReturn<Values>,
@@ -22,11 +22,9 @@ function setFieldErrors<Values extends FieldValues>(
   error: unknown,
   form: FormErrorTarget<Values>,
 ): void {
-  for (const [fieldPath, code] of Object.entries(getFieldErrorCodes(error))) {
-    const [fieldName] = fieldPath.split('.');
+  for (const [fieldName, message] of Object.entries(getFieldErrorMessages(error, translate))) {
     if (fieldName in form.getValues()) {
-      const message = translate(findErrorKey(code) ?? 'common.failures.invalidField');
-      form.setError(fieldName as Path<Values>, { type: code, message });
+      form.setError(fieldName as Path<Values>, { type: 'server', message });
     }
   }
 }

@@ -63,7 +63,8 @@ export async function clearSession(deviceServices: DeviceServices): Promise<void
     ...signOutListeners.map(async (listener) => listener(deviceServices)),
   ]);
   await AsyncStorage.clear();
-  queryClient.clear();
+  // Observers that stay mounted must see the data disappear, which clear() does not signal.
+  await queryClient.resetQueries();
   clearEtagCache();
   deviceServices.sharing.deleteSharedFiles();
 }

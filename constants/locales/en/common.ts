@@ -13,6 +13,7 @@ export const common = {
   saved: 'Saved',
   skip: 'Skip',
   undo: 'Undo',
+  maxLength: { one: 'Use at most %{count} character.', other: 'Use at most %{count} characters.' },
   tabs: {
     home: 'Home',
     people: 'People',

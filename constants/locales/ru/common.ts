@@ -16,6 +16,11 @@ export const common: RussianCatalog<typeof english> = {
   saved: 'Сохранено',
   skip: 'Пропустить',
   undo: 'Отменить',
+  maxLength: {
+    one: 'Не больше %{count} символа.',
+    few: 'Не больше %{count} символов.',
+    many: 'Не больше %{count} символов.',
+  },
   tabs: {
     home: 'Главная',
     people: 'Люди',
@@ -49,7 +54,8 @@ export const common: RussianCatalog<typeof english> = {
     required: 'Заполните это поле.',
     too_long: 'Слишком длинно.',
     owner_only: 'Это может сделать только владелец круга.',
-    not_record_creator: 'Вы можете менять только свои записи. Попросите у владельца права редактора.',
+    not_record_creator:
+      'Вы можете менять только свои записи. Попросите у владельца права редактора.',
     circle_not_found: 'Этот круг вам больше недоступен.',
     email_unavailable: 'Не удалось отправить письмо. Попробуйте через несколько минут.',
     storage_unavailable: 'Не удалось сохранить. Попробуйте через несколько минут.',

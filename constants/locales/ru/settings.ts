@@ -1,4 +1,31 @@
 import type { settings as english } from '../en/settings';
 import type { RussianCatalog } from '../types';
 
-export const settings: RussianCatalog<typeof english> = {};
+export const settings: RussianCatalog<typeof english> = {
+  account: 'Ваш аккаунт',
+  circle: 'Ваш круг',
+  reminders: 'Напоминания',
+  emailChannel: 'По почте',
+  language: 'Язык',
+  profile: {
+    title: 'Ваш профиль',
+    setupTitle: 'Знакомимся',
+    nameLabel: 'Как вас зовут?',
+    nameHint: 'Это имя увидят участники ваших кругов.',
+    nameRequired: 'Напишите, как вас зовут.',
+    countryLabel: 'Где вы живёте?',
+    countryHint: 'В ваших новых кругах будут праздники этой страны.',
+    countryRequired: 'Выберите страну.',
+    timeZoneLabel: 'Часовой пояс',
+    timeZoneHint: 'Напоминания приходят в 09:00 по вашему времени.',
+    timeZoneRequired: 'Выберите часовой пояс.',
+    channelsLabel: 'Как вам напоминать?',
+    listsFailed: 'Страны и часовые пояса не загрузились',
+  },
+  signOut: {
+    action: 'Выйти',
+    title: 'Выйти из Rowan?',
+    message: 'Всё сохранённое останется в ваших кругах. Черновики с этого телефона удалятся.',
+    confirm: 'Да, выйти',
+  },
+};

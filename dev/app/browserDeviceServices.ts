@@ -9,7 +9,7 @@ import { browserPushGateway } from './standIns/pushGateway';
 import { browserSharing } from './standIns/sharing';
 import { browserTokenStorage } from './standIns/tokenStorage';
 
-export const deviceServices: DeviceServices = {
+export const browserDeviceServices: DeviceServices = {
   contacts: browserContacts,
   datePicker: browserDatePicker,
   documentPicker: browserDocumentPicker,

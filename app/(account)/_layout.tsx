@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { GroupStack } from '@/components/navigation/GroupStack';
+
+export default function AccountLayout(): ReactElement {
+  return <GroupStack firstRoute="circles" />;
+}

@@ -1,0 +1,2 @@
+export { RootNavigator as default } from '@/components/navigation/RootNavigator';
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';

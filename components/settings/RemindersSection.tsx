@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { Section } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+
+import { ReminderChannels } from './ReminderChannels';
+
+export function RemindersSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.reminders')} variant="label">
+      <ReminderChannels />
+    </Section>
+  );
+}

@@ -1,1 +1,0 @@
-export { nativeDeviceServices as deviceServices } from '@/services/device/native';
