@@ -46,7 +46,10 @@ jest.mock(
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-jest.mock('react-native-reanimated', () => {
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+
+// expo-router's testing library installs this module too, so the additions belong here.
+jest.mock('react-native-reanimated/mock', () => {
   const { useState } = jest.requireActual('react');
   const reanimated = jest.requireActual('react-native-reanimated/mock');
   return {

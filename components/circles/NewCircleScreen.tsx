@@ -26,7 +26,7 @@ export function NewCircleScreen(): ReactElement {
   // One ID for every attempt, so a retry after a timeout adds no second circle.
   const [circleId] = useState(randomUUID);
   const schema = z.object({ name: createCircleNameSchema(t), type: z.enum(circleTypes) });
-  const form = useForm({
+  const form = useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: { name: '', type: 'family' },
   });
