@@ -19,6 +19,7 @@ export type Email = { subject: string; text: string; html: string };
 export type ApiServer = {
   url: string;
   telegramUrl: string;
+  /** Returns the newest message first. */
   readInbox: (address: string) => Promise<Email[]>;
   /** Takes an ISO 8601 instant, or null for the real time. */
   setClock: (now: string | null) => Promise<void>;
