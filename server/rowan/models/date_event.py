@@ -13,6 +13,7 @@ from rowan.domain.occurrences import DEFAULT_OFFSETS_DAYS
 from rowan.domain.rules import Rule, build_rule
 from rowan.models.base import Base
 from rowan.models.circle_record import CircleRecord
+from rowan.models.reminder_changes import ReminderChangeFlag
 
 
 class RuleJson(TypeDecorator[Rule]):
@@ -40,7 +41,7 @@ def _parse_rule(text: str) -> Rule:
     return build_rule(RuleType(fields.pop("rule_type")), fields)
 
 
-class DateEvent(CircleRecord, Base):
+class DateEvent(ReminderChangeFlag, CircleRecord, Base):
     __tablename__ = "date_events"
     # Covers the query for the distinct rules of all circles.
     __table_args__ = (Index(None, "rule", "deleted_at"),)

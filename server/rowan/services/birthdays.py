@@ -64,6 +64,8 @@ def build_person_event(person: Person, kind: DateKind, rule: Rule, now: datetime
 
 
 def _update_event(session: Session, event: DateEvent, person: Person, now: datetime) -> None:
+    # Person.is_deceased and .remembrance_on decide what is due without changing the event.
+    event.has_reminder_changes = True
     value = get_person_date(person, event.kind)
     if value == event.source_date and person.first_name == event.title:
         return

@@ -59,7 +59,7 @@ def _format_anniversary(occurrence: Occurrence, years: int, locale: Locale) -> s
     if occurrence.event.is_base_year_approximate:
         return translate(locale, "dates.approximate_anniversary", count=years)
     category = get_babel_locale(locale).ordinal_form(years)
-    return translate(locale, f"dates.anniversary_ordinal.{category}", years=years)
+    return translate(locale, f"dates.anniversary.ordinal_{category}", years=years)
 
 
 def _format_times(occurrence: Occurrence, start_time: time, locale: Locale) -> str:

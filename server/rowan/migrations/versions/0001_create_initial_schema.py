@@ -445,6 +445,7 @@ def upgrade() -> None:
         sa.Column("offsets_days", sa.JSON(), nullable=False),
         sa.Column("source_date", sa.Text(), nullable=True),
         sa.Column("is_deleted_with_person", sa.Boolean(), nullable=False),
+        sa.Column("has_reminder_changes", sa.Boolean(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
@@ -473,6 +474,11 @@ def upgrade() -> None:
     with op.batch_alter_table("date_events", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_date_events_circle_id"), ["circle_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_date_events_created_by"), ["created_by"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_date_events_has_reminder_changes"),
+            ["has_reminder_changes"],
+            unique=False,
+        )
         batch_op.create_index(batch_op.f("ix_date_events_person_id"), ["person_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_date_events_relation_id"), ["relation_id"], unique=False
@@ -561,6 +567,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_date_events_rule_deleted_at"))
         batch_op.drop_index(batch_op.f("ix_date_events_relation_id"))
         batch_op.drop_index(batch_op.f("ix_date_events_person_id"))
+        batch_op.drop_index(batch_op.f("ix_date_events_has_reminder_changes"))
         batch_op.drop_index(batch_op.f("ix_date_events_created_by"))
         batch_op.drop_index(batch_op.f("ix_date_events_circle_id"))
 
