@@ -10,15 +10,14 @@ from pydantic import BaseModel, ConfigDict
 
 from rowan.domain.date_value import DateValue
 from rowan.domain.enums import (
-    DateKind,
     DatePrecision,
     Gender,
     Locale,
     RelationQualifier,
     Role,
-    RuleType,
     StoryKind,
 )
+from rowan.schemas.dates import DateEventCreate
 
 
 class _DemoModel(BaseModel):
@@ -87,13 +86,6 @@ class DemoTimedEvent(RelativeDate):
     duration_min: int
 
 
-class DemoMovingDate(_DemoModel):
-    title: str
-    kind: DateKind
-    rule_type: RuleType
-    rule: dict[str, int | str]
-
-
 class DemoStory(_DemoModel):
     title: str
     body: str
@@ -120,7 +112,7 @@ class DemoFamily(_DemoModel):
     parent_links: list[DemoParentLink]
     twins: list[list[str]]
     timed_events: list[DemoTimedEvent]
-    moving_dates: list[DemoMovingDate]
+    moving_dates: list[DateEventCreate]
     stories: list[DemoStory]
 
     def get_id(self, *keys: str) -> UUID:

@@ -7,11 +7,13 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from rowan.context import AppContext
 from rowan.jobs.cleanup import clean_up
+from rowan.jobs.newsletters import send_newsletters
 from rowan.jobs.telegram_updates import poll_telegram
 
 # Each job is also a `rowan` command of the same name.
 JOBS: dict[str, Callable[[AppContext], object]] = {
     "clean-up": clean_up,
+    "send-newsletters": send_newsletters,
 }
 
 

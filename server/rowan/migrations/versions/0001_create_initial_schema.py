@@ -137,6 +137,21 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_invites_created_by"), ["created_by"], unique=False)
 
     op.create_table(
+        "newsletters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.String(length=7), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("quiz", sa.JSON(), nullable=False),
+        sa.Column("is_empty", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_newsletters_circle_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_newsletters")),
+        sa.UniqueConstraint("circle_id", "month", name=op.f("uq_newsletters_circle_id_month")),
+    )
+    op.create_table(
         "people",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -292,6 +307,42 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_memberships_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "newsletter_deliveries",
+        sa.Column("newsletter_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "sent", "failed", name="deliverystatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempts", sa.Integer(), nullable=False),
+        sa.Column("claimed_at", sa.DateTime(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["newsletter_id"],
+            ["newsletters.id"],
+            name=op.f("fk_newsletter_deliveries_newsletter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_newsletter_deliveries_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("newsletter_id", "user_id", name=op.f("pk_newsletter_deliveries")),
+    )
+    with op.batch_alter_table("newsletter_deliveries", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_newsletter_deliveries_status"), ["status"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_newsletter_deliveries_user_id"), ["user_id"], unique=False
+        )
+
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -317,6 +368,28 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_photos_circle_id"), ["circle_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_photos_created_by"), ["created_by"], unique=False)
         batch_op.create_index(batch_op.f("ix_photos_story_id"), ["story_id"], unique=False)
+
+    op.create_table(
+        "quiz_answers",
+        sa.Column("newsletter_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("question_index", sa.Integer(), nullable=False),
+        sa.Column("option_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["newsletter_id"],
+            ["newsletters.id"],
+            name=op.f("fk_quiz_answers_newsletter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_quiz_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "newsletter_id", "user_id", "question_index", name=op.f("pk_quiz_answers")
+        ),
+    )
+    with op.batch_alter_table("quiz_answers", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_quiz_answers_user_id"), ["user_id"], unique=False)
 
     op.create_table(
         "relations",
@@ -587,12 +660,21 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_relations_circle_id"))
 
     op.drop_table("relations")
+    with op.batch_alter_table("quiz_answers", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_quiz_answers_user_id"))
+
+    op.drop_table("quiz_answers")
     with op.batch_alter_table("photos", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_photos_story_id"))
         batch_op.drop_index(batch_op.f("ix_photos_created_by"))
         batch_op.drop_index(batch_op.f("ix_photos_circle_id"))
 
     op.drop_table("photos")
+    with op.batch_alter_table("newsletter_deliveries", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_newsletter_deliveries_user_id"))
+        batch_op.drop_index(batch_op.f("ix_newsletter_deliveries_status"))
+
+    op.drop_table("newsletter_deliveries")
     with op.batch_alter_table("memberships", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_memberships_user_id"))
         batch_op.drop_index(batch_op.f("ix_memberships_me_person_id"))
@@ -616,6 +698,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_people_circle_id"))
 
     op.drop_table("people")
+    op.drop_table("newsletters")
     with op.batch_alter_table("invites", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_invites_created_by"))
         batch_op.drop_index(batch_op.f("ix_invites_circle_id"))
