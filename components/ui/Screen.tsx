@@ -8,6 +8,8 @@ import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 type ScreenProps = {
   /** Stays fixed above the content. */
   header?: ReactNode;
+  /** Lets the content start between the header's buttons and scroll under them. */
+  isHeaderOverlaid?: boolean;
   children: ReactNode;
   /** When false, the content fills the screen with no gutter: for a ScreenList or a canvas. */
   isScrollable?: boolean;
@@ -18,6 +20,7 @@ type ScreenProps = {
 
 export function Screen({
   header,
+  isHeaderOverlaid,
   children,
   isScrollable = true,
   onRefresh,
@@ -27,7 +30,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame header={header} isHeaderOverlaid={isHeaderOverlaid}>
       {isScrollable ? (
         <ScrollView
           refreshControl={refreshControl}
@@ -36,7 +39,7 @@ export function Screen({
           contentContainerStyle={{
             flexGrow: 1,
             gap: 12,
-            paddingTop: header ? 8 : 4,
+            paddingTop: isHeaderOverlaid ? 32 : 6,
             paddingHorizontal: SCREEN_GUTTER,
             paddingBottom: floatingButton ? 88 : insets.bottom + 24,
           }}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/lib/i18n';
 import { useIsOffline } from '@/lib/useIsOffline';
+import { mergeClassNames } from '@/utils/classNames';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,10 +26,10 @@ function OfflineBanner(): ReactElement {
   );
 }
 
-type ScreenFrameProps = { header?: ReactNode; children: ReactNode };
+type ScreenFrameProps = { header?: ReactNode; isHeaderOverlaid?: boolean; children: ReactNode };
 
 /** What Screen and FormScreen share: the background, safe area, offline banner and fixed header. */
-export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({ header, isHeaderOverlaid, children }: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   return (
@@ -37,8 +38,20 @@ export function ScreenFrame({ header, children }: ScreenFrameProps): ReactElemen
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {isOffline && <OfflineBanner />}
-      {header ? <View className="gap-3 px-5 pb-2 pt-1">{header}</View> : null}
-      {children}
+      <View className="flex-1">
+        {header ? (
+          <View
+            pointerEvents="box-none"
+            className={mergeClassNames(
+              'gap-3 px-5 pb-2 pt-1',
+              isHeaderOverlaid && 'absolute left-0 right-0 top-0 z-10',
+            )}
+          >
+            {header}
+          </View>
+        ) : null}
+        {children}
+      </View>
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function ScreenHeader({
   const { width } = useWindowDimensions();
   const isTitleLong = title.length * WIDTH_PER_TITLE_CHARACTER > width;
   return (
-    <View className="flex-row items-center gap-3.5 pt-2">
+    <View pointerEvents="box-none" className="flex-row items-center gap-3.5 pt-2">
       {navigation !== 'none' && (
         <IconButton
           icon={navigation === 'back' ? 'chevron-back' : 'close'}
@@ -36,7 +36,7 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View className="flex-1">
+      <View pointerEvents="box-none" className="flex-1">
         {title ? (
           <Text variant={isTitleLong ? 'headline' : 'title'} role="heading" numberOfLines={2}>
             {title}

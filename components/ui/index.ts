@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { ChoiceChips, MultiChoiceChips } from './ChoiceChips';
 export { ConfirmSheet } from './ConfirmSheet';
+export { ConflictSheet } from './ConflictSheet';
 export { DateValueField, FormDateValueField } from './DateValueField';
 export { EmptyState } from './EmptyState';
 export { ErrorState, NotAllowedState, NotFoundState } from './ErrorState';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Pill } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+import type { Person } from '@/lib/queries/people';
+import { useToday } from '@/lib/useToday';
+import { formatAgeInWords, getAge, isBirthdayOn } from '@/utils/age';
+import { formatDateValue } from '@/utils/dateValue';
+import { joinDetails } from '@/utils/text';
+
+type LifeDatesProps = { person: Person; onEdit: () => void };
+
+export function LifeDates({ person, onEdit }: LifeDatesProps): ReactElement {
+  const { t, locale } = useTranslation();
+  const today = useToday();
+  const birthText = person.birth && formatDateValue(person.birth, t, locale);
+  const deathText = person.death && formatDateValue(person.death, t, locale);
+  const age = getAge(person, today);
+  const ageText = age && formatAgeInWords(age, t);
+
+  if (person.is_deceased) {
+    const deathLabel = deathText
+      ? joinDetails([t('people.person.died', { date: deathText }), ageText])
+      : t('people.person.remembered');
+    return (
+      <View className="items-center gap-1.5">
+        {birthText ? (
+          <Badge tint="neutral" label={t('people.person.born', { date: birthText })} />
+        ) : null}
+        <Badge tint="neutral" icon="leaf-outline" label={deathLabel} />
+      </View>
+    );
+  }
+
+  const turnsText =
+    age?.years && isBirthdayOn(person.birth, today)
+      ? t('people.person.turnsToday', { age: age.years })
+      : null;
+  return (
+    <View className="items-center">
+      {birthText ? (
+        <Badge icon="gift-outline" label={joinDetails([birthText, turnsText ?? ageText])} />
+      ) : (
+        <Pill icon="gift-outline" label={t('people.person.addBirthday')} onPress={onEdit} />
+      )}
+    </View>
+  );
+}
