@@ -5,7 +5,7 @@ import { Badge, Pill } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { Person } from '@/lib/queries/people';
 import { useToday } from '@/lib/useToday';
-import { formatAgeInWords, getAge, isBirthdayOn } from '@/utils/age';
+import { formatAge, formatAgeInWords, getAge, isBirthdayOn } from '@/utils/age';
 import { formatDateValue } from '@/utils/dateValue';
 import { joinDetails } from '@/utils/text';
 
@@ -17,11 +17,12 @@ export function LifeDates({ person, onEdit }: LifeDatesProps): ReactElement {
   const birthText = person.birth && formatDateValue(person.birth, t, locale);
   const deathText = person.death && formatDateValue(person.death, t, locale);
   const age = getAge(person, today);
-  const ageText = age && formatAgeInWords(age, t);
 
   if (person.is_deceased) {
+    const ageAtDeath =
+ age && t('people.person.agedAtDeath', { count: age.years, age: formatAge(age) });
     const deathLabel = deathText
-      ? joinDetails([t('people.person.died', { date: deathText }), ageText])
+      ? joinDetails([t('people.person.died', { date: deathText }), ageAtDeath])
       : t('people.person.remembered');
     return (
       <View className="items-center gap-1.5">
@@ -33,6 +34,7 @@ export function LifeDates({ person, onEdit }: LifeDatesProps): ReactElement {
     );
   }
 
+  const ageText = age && formatAgeInWords(age, t);
   const turnsText =
     age?.years && isBirthdayOn(person.birth, today)
       ? t('people.person.turnsToday', { age: age.years })

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { mergeClassNames } from '@/utils/classNames';
 import { joinLabelParts } from '@/utils/text';
 
+import { Badge } from './Badge';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 import type { Fill } from './tints';
@@ -20,6 +21,8 @@ export type ListRowProps = {
   leading?: ReactNode;
   /** Non-interactive content that replaces the chevron. `null` removes the chevron. */
   trailing?: ReactNode;
+  /** Text in a badge that replaces the chevron. */
+  badge?: string;
   /** A separate control, rendered outside the row's own press target. */
   action?: ReactNode;
   onPress?: () => void;
@@ -32,7 +35,10 @@ export type ListRowProps = {
   'aria-label'?: string;
 };
 
-function RowIndicator({ role, isChecked, onPress }: ListRowProps): ReactElement | null {
+function RowIndicator({ badge, role, isChecked, onPress }: ListRowProps): ReactElement | null {
+  if (badge) {
+    return <Badge label={badge} className="max-w-[36%]" />;
+  }
   if (isChecked) {
     return <Icon name="checkmark-circle" size={26} color="primary" />;
   }
@@ -84,7 +90,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {onPress ? (
         <Touchable
           role={role}
-          aria-label={props['aria-label'] ?? joinLabelParts([title, subtitle])}
+          aria-label={props['aria-label'] ?? joinLabelParts([title, subtitle, props.badge])}
           aria-checked={isChecked}
           disabled={isDisabled}
           onPress={onPress}
