@@ -24,7 +24,11 @@ export function DuplicateSheet({
   const { t, locale } = useTranslation();
   const birth = person.birth && formatDateValue(person.birth, t, locale);
   return (
-    <Sheet sheet={sheet} title={t('people.duplicate.title')} message={t('people.duplicate.message')}>
+    <Sheet
+      sheet={sheet}
+      title={t('people.duplicate.title')}
+      message={t('people.duplicate.message')}
+    >
       <ListCard className="mb-1">
         <PersonRow
           person={person}

@@ -20,7 +20,7 @@ export function LifeDates({ person, onEdit }: LifeDatesProps): ReactElement {
 
   if (person.is_deceased) {
     const ageAtDeath =
- age && t('people.person.agedAtDeath', { count: age.years, age: formatAge(age) });
+      age && t('people.person.agedAtDeath', { count: age.years, age: formatAge(age) });
     const deathLabel = deathText
       ? joinDetails([t('people.person.died', { date: deathText }), ageAtDeath])
       : t('people.person.remembered');

@@ -11,6 +11,8 @@ type NewPersonScreenProps = {
 export function NewPersonScreen({ name = '', isMe }: NewPersonScreenProps): ReactElement {
   const [firstName, ...otherNames] = name.trim().split(/\s+/);
   return (
-    <PersonForm defaults={{ first_name: firstName, last_name: otherNames.join(' '), is_me: isMe }} />
+    <PersonForm
+      defaults={{ first_name: firstName, last_name: otherNames.join(' '), is_me: isMe }}
+    />
   );
 }

@@ -40,7 +40,9 @@ export function PersonForm({ person, defaults }: PersonFormProps): ReactElement 
   function savePerson(input: PersonInput): void {
     save(input, {
       form,
-      successMessage: person ? t('common.saved') : t('people.form.added', { name: input.first_name }),
+      successMessage: person
+        ? t('common.saved')
+        : t('people.form.added', { name: input.first_name }),
       onSuccess: person ? () => leaveGuard.leave() : openPerson,
       retry: form.handleSubmit(savePerson),
     });

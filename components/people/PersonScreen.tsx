@@ -63,7 +63,11 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
   );
 
   return (
-    <Screen header={<ScreenHeader action={menuButton} />} isHeaderOverlaid onRefresh={refreshCircle}>
+    <Screen
+      header={<ScreenHeader action={menuButton} />}
+      isHeaderOverlaid
+      onRefresh={refreshCircle}
+    >
       <PersonHeader person={person} />
       <LifeDates person={person} onEdit={editPerson} />
       <QuickActions personId={person.id} />

@@ -29,7 +29,11 @@ function OfflineBanner(): ReactElement {
 type ScreenFrameProps = { header?: ReactNode; isHeaderOverlaid?: boolean; children: ReactNode };
 
 /** What Screen and FormScreen share: the background, safe area, offline banner and fixed header. */
-export function ScreenFrame({ header, isHeaderOverlaid, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+  header,
+  isHeaderOverlaid,
+  children,
+}: ScreenFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
   return (
