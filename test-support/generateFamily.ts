@@ -6,6 +6,7 @@ export type GeneratedFamily = { people: GeneratedPerson[]; relations: TreeRelati
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48_271;
 const GENERATION_YEARS = 26;
+const MAX_SIBLING_COUNT = 8;
 
 /** A Lehmer generator, because Math.random takes no seed. */
 function createRandom(seed: number): () => number {
@@ -45,8 +46,10 @@ export function generateFamily(personCount: number, seed: number): GeneratedFami
     const person = unmarried.shift() ?? people[people.length - 1];
     const marriageCount = getRandom() < 0.15 ? 2 : 1;
     for (let index = 1; index <= marriageCount && people.length < personCount; index += 1) {
-      const relativeIndex = unmarried.findLastIndex(({ gender }) => gender !== person.gender);
-      const marriesRelative = relativeIndex > 8 && getRandom() < 0.1;
+      const relativeIndex = unmarried.findIndex(
+        ({ gender }, queueIndex) => queueIndex > MAX_SIBLING_COUNT && gender !== person.gender,
+      );
+      const marriesRelative = marriageCount === 1 && relativeIndex >= 0 && getRandom() < 0.1;
       const partner = marriesRelative
         ? unmarried.splice(relativeIndex, 1)[0]
         : addPerson(person.birth.year, person.gender === 'female');

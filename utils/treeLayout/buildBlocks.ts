@@ -21,9 +21,6 @@ export function buildBlocks(
 
   const addChild = (parents: LayoutNode[], child: FamilyChild): void => {
     const [firstParent, secondParent] = parents;
-    if (!firstParent) {
-      return;
-    }
     const key = parents.map(({ id }) => id).join();
     const { block } = firstParent;
     let family = families.get(key);
@@ -39,9 +36,13 @@ export function buildBlocks(
       child.node.block.parentFamilies.push(family);
       return;
     }
-    const waypoint = createBlock([`${key}>${child.personId}`], block.row + 1, true);
-    blocks.push(waypoint);
-    waypoint.nodes.forEach((node) => addChild(parents, { ...child, node }));
+    const waypointId = `${key}>${child.qualifier}`;
+    let waypoint = family.children.find(({ node }) => node.id === waypointId)?.node.block;
+    if (!waypoint) {
+      waypoint = createBlock([waypointId], block.row + 1, true);
+      blocks.push(waypoint);
+      addChild(parents, { ...child, node: waypoint.nodes[0] });
+    }
     addChild(waypoint.nodes, child);
   };
 

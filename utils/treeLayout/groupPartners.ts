@@ -60,10 +60,12 @@ function isAncestorGroup(
 ): boolean {
   const ancestorGroups = new Set([descendant]);
   for (const group of ancestorGroups) {
-    for (const parentId of group.flatMap((id) => index.getParentIds(id))) {
-      const parentGroup = groups.get(parentId);
-      if (parentGroup) {
-        ancestorGroups.add(parentGroup);
+    for (const personId of group) {
+      for (const { from_person } of index.getParentRelations(personId)) {
+        const parentGroup = groups.get(from_person);
+        if (parentGroup) {
+ ancestorGroups.add(parentGroup);
+}
       }
     }
   }

@@ -1,5 +1,5 @@
 import type { FamilyIndex } from './FamilyIndex';
-import { getNodeIndex, getStemX } from './geometry';
+import { getBlockWidth, getNodeIndex, getStemX } from './geometry';
 import type { Block, LayoutNode } from './types';
 
 type Side = 'left' | 'right';
@@ -52,6 +52,9 @@ class BlockWalker {
 
   private orderDirectLine(block: Block, inner: InnerBranch): Block[] {
     this.moveFatherLeft(block);
+    if (inner.isLast) {
+      moveHalfSiblingsLeft(block, inner.block);
+    }
     const order = this.orderDescendants(block, inner);
     const [onlyParentBlock, ...others] = block.nodes.flatMap((node) => this.findParentBlocks(node));
     if (!onlyParentBlock || others.length > 0) {
@@ -134,6 +137,14 @@ class BlockWalker {
     if (father) {
       this.moveToSide(father, 'left');
     }
+  }
+}
+
+/** Mirrors `block` if the parents of `childBlock` stand in its left half. */
+function moveHalfSiblingsLeft(block: Block, childBlock: Block): void {
+  const family = childBlock.parentFamilies.find((candidate) => candidate.block === block);
+  if (family && getStemX(family) < block.x + getBlockWidth(block) / 2) {
+    block.nodes.reverse();
   }
 }
 

@@ -1,36 +1,54 @@
-import { computeMidpoint, groupBy } from './collections';
+import { appendToGroup, computeMidpoint, groupBy } from './collections';
 import { FAMILY_GAP, SIBLING_GAP, TREE_PADDING } from './dimensions';
 import { getBlockWidth, getNodeCentreX, getStemX } from './geometry';
 import type { Block, Family } from './types';
 
-const SWEEP_COUNT = 24;
+const SWEEP_COUNT = 16;
 /** The weight of a block that has nothing to align with, so that it yields to its neighbours. */
 const IDLE_WEIGHT = 0.02;
 
-/** A block with the x that it would have if its row were packed without slack. */
-type Slot = { block: Block; packedX: number };
-/** Consecutive slots that touch, and therefore move together. */
-type Cluster = { slots: Slot[]; weight: number; weightedShift: number };
+/** A family is aligned when `parents.x + offset` is midway between its outer children's `x`. */
+type Alignment = { parents: Block; firstChild: Block; lastChild: Block; offset: number };
+
+type Slot = {
+  block: Block;
+  /** The block's x when its row is packed without slack. */
+  packedX: number;
+  withParents: Alignment[];
+  withChildren: Alignment[];
+};
+
+/** Consecutive slots that touch, and therefore share one shift from their packed positions. */
+type Cluster = { slotCount: number; weight: number; shift: number };
 
 /**
  * Sets each block's `x`, keeping the order of each row. Sweeps alternate between centring children
  * under their parents and parents over their children.
  */
 export function positionBlocks(orderedBlocks: Block[], families: Family[]): void {
-  const rows = [...groupBy(orderedBlocks, ({ row }) => row)]
-    .sort(([a], [b]) => a - b)
-    .map(([, blocks]) => packRow(blocks));
-  const rowsFromBottom = [...rows].reverse();
-  const measurers = new Map(families.map((family) => [family, createMeasurer(family)]));
-  const measureOffset = (family: Family): number => measurers.get(family)?.() ?? 0;
+  const blockRows = [...groupBy(orderedBlocks, ({ row }) => row)].sort(([a], [b]) => a - b);
+  blockRows.forEach(([, blocks]) => packRow(blocks));
 
+  const alignmentsByChild = new Map<Block, Alignment[]>();
+  const alignmentsByParent = new Map<Block, Alignment[]>();
+  for (const family of families) {
+    const alignment = createAlignment(family);
+    appendToGroup(alignmentsByParent, family.block, alignment);
+    family.children.forEach(({ node }) => appendToGroup(alignmentsByChild, node.block, alignment));
+  }
+  const rows = blockRows.map(([, blocks]) =>
+    blocks.map((block) => ({
+      block,
+      packedX: block.x,
+      withParents: alignmentsByChild.get(block) ?? [],
+      withChildren: alignmentsByParent.get(block) ?? [],
+    })),
+  );
+
+  const rowsFromBottom = [...rows].reverse();
   for (let sweep = 0; sweep < SWEEP_COUNT; sweep += 1) {
-    for (const row of rows) {
-      shiftRow(row, (block) => block.parentFamilies.map(measureOffset));
-    }
-    for (const row of rowsFromBottom) {
-      shiftRow(row, (block) => block.childFamilies.map((family) => -measureOffset(family)));
-    }
+    rows.forEach((row) => shiftRow(row, 'parents'));
+    rowsFromBottom.forEach((row) => shiftRow(row, 'children'));
   }
 
   const left = Math.min(...orderedBlocks.map(({ x }) => x));
@@ -39,60 +57,63 @@ export function positionBlocks(orderedBlocks: Block[], families: Family[]): void
   }
 }
 
-/** Returns a function that tells how far a family's stem is to the right of its children. */
-function createMeasurer(family: Family): () => number {
-  const stemOffset = getStemX(family) - family.block.x;
-  // The order within a row is final, so the outermost children stay the same.
-  const children = family.children
-    .map(({ node }) => node)
-    .sort((a, b) => getNodeCentreX(a) - getNodeCentreX(b));
-  const outerChildren = [...children.slice(0, 1), ...children.slice(-1)];
-  return () => family.block.x + stemOffset - computeMidpoint(outerChildren.map(getNodeCentreX));
+function packRow(blocks: Block[]): void {
+  for (let index = 1; index < blocks.length; index += 1) {
+    const [left, right] = [blocks[index - 1], blocks[index]];
+    const areSiblings = left.parentFamilies.some((family) => right.parentFamilies.includes(family));
+    right.x = left.x + getBlockWidth(left) + (areSiblings ? SIBLING_GAP : FAMILY_GAP);
+  }
 }
 
-function packRow(blocks: Block[]): Slot[] {
-  let previous: Block | undefined;
-  return blocks.map((block) => {
-    block.x = previous ? previous.x + getBlockWidth(previous) + getGap(previous, block) : 0;
-    previous = block;
-    return { block, packedX: block.x };
-  });
+function createAlignment(family: Family): Alignment {
+  const children = family.children.map(({ node }) => node);
+  children.sort((a, b) => getNodeCentreX(a) - getNodeCentreX(b));
+  const outerChildren = [children[0], children[children.length - 1]];
+  const childOffset = computeMidpoint(
+    outerChildren.map((node) => getNodeCentreX(node) - node.block.x),
+  );
+  return {
+    parents: family.block,
+    firstChild: outerChildren[0].block,
+    lastChild: outerChildren[1].block,
+    offset: getStemX(family) - family.block.x - childOffset,
+  };
 }
 
-function getGap(left: Block, right: Block): number {
-  const areSiblings = left.parentFamilies.some((family) => right.parentFamilies.includes(family));
-  return areSiblings ? SIBLING_GAP : FAMILY_GAP;
-}
-
-/** Moves blocks as near to their targets as their gaps allow (pool adjacent violators). */
-function shiftRow(row: Slot[], listShifts: (block: Block) => number[]): void {
+/** Moves blocks as near to alignment as their gaps allow (the pool adjacent violators algorithm). */
+function shiftRow(row: Slot[], target: 'parents' | 'children'): void {
   const clusters: Cluster[] = [];
   for (const slot of row) {
-    const shifts = listShifts(slot.block);
-    const weight = shifts.length || IDLE_WEIGHT;
-    const currentShift = slot.block.x - slot.packedX;
-    const weightedShift = shifts.reduce((sum, shift) => sum + shift, weight * currentShift);
-
-    let cluster: Cluster = { slots: [slot], weight, weightedShift };
-    let previous = clusters.at(-1);
-    while (previous && getShift(previous) > getShift(cluster)) {
-      previous.slots.push(...cluster.slots);
-      previous.weight += cluster.weight;
-      previous.weightedShift += cluster.weightedShift;
-      cluster = previous;
+    const cluster = createCluster(slot, target);
+    while (clusters.length > 0 && clusters[clusters.length - 1].shift > cluster.shift) {
+      mergeCluster(cluster, clusters[clusters.length - 1]);
       clusters.pop();
-      previous = clusters.at(-1);
     }
     clusters.push(cluster);
   }
 
-  for (const cluster of clusters) {
-    for (const { block, packedX } of cluster.slots) {
-      block.x = packedX + getShift(cluster);
+  let slotIndex = 0;
+  for (const { slotCount, shift } of clusters) {
+    for (const endIndex = slotIndex + slotCount; slotIndex < endIndex; slotIndex += 1) {
+      row[slotIndex].block.x = row[slotIndex].packedX + shift;
     }
   }
 }
 
-function getShift({ weightedShift, weight }: Cluster): number {
-  return weightedShift / weight;
+function createCluster(slot: Slot, target: 'parents' | 'children'): Cluster {
+  const alignments = target === 'parents' ? slot.withParents : slot.withChildren;
+  const weight = alignments.length || IDLE_WEIGHT;
+  let totalError = 0;
+  for (const { parents, firstChild, lastChild, offset } of alignments) {
+    totalError += parents.x + offset - (firstChild.x + lastChild.x) / 2;
+  }
+  const correction = (target === 'parents' ? totalError : -totalError) / weight;
+  return { slotCount: 1, weight, shift: slot.block.x - slot.packedX + correction };
+}
+
+function mergeCluster(cluster: Cluster, other: Cluster): void {
+  const weight = cluster.weight + other.weight;
+  cluster.shift = (cluster.shift * cluster.weight + other.shift * other.weight) / weight;
+  cluster.weight = weight;
+  cluster.slotCount += other.slotCount;
 }
