@@ -3,7 +3,8 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
-from dataclasses import dataclass
+from contextlib import suppress
+from dataclasses import dataclass, replace
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -69,6 +70,14 @@ def find_matches(
     return matches
 
 
+def get_default_person_ids(matches: Mapping[int, Match]) -> dict[int, UUID]:
+    return {
+        index: match.person_id
+        for index, match in matches.items()
+        if match.is_same_person_by_default
+    }
+
+
 def find_missing_values(target: PersonFields, source: PersonFields) -> dict[str, Any]:
     """Return the values of `source` that `target` lacks, without a death before the birth."""
     values = {
@@ -83,6 +92,26 @@ def find_missing_values(target: PersonFields, source: PersonFields) -> dict[str,
         values.pop("birth", None)
         values.pop("death", None)
     return values
+
+
+def find_merged_values(target: PersonFields, source: PersonFields) -> dict[str, Any]:
+    """As find_missing_values, and a date of `source` also completes a partial one of `target`."""
+    values = find_missing_values(target, source)
+    for name in ("birth", "death"):
+        own_date, other_date = getattr(target, name), getattr(source, name)
+        if own_date and other_date and not _are_different_dates(own_date, other_date):
+            values[name] = _combine_dates(own_date, other_date)
+    return values
+
+
+def _combine_dates(first: DateValue, second: DateValue) -> DateValue:
+    precisions = list(DatePrecision)
+    precise, vague = sorted((first, second), key=lambda value: precisions.index(value.precision))
+    if precise.year is None and vague.precision is not DatePrecision.APPROX_YEAR:
+        # 29 February does not combine with a common year.
+        with suppress(ValueError):
+            return replace(precise, year=vague.year)
+    return precise
 
 
 def _iterate_candidates(

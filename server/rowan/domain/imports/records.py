@@ -44,6 +44,8 @@ class OmittedKind(StrEnum):
     PLACES = "places"
     NOTES = "notes"
     MEDIA = "media"
+    # An anniversary needs a day and a month.
+    PARTIAL_WEDDING_DATES = "partial_wedding_dates"
     OTHER_FACTS = "other_facts"
 
 

@@ -120,10 +120,17 @@ def _add_relations(families: list[Family], indexes: dict[str, int], parsed: Pars
             first, second = sorted(index for _, index in parents)
             families_by_couple[first, second].append(family)
 
-    parsed.relations.extend(
-        ParsedRelation(first, second, RelationType.PARTNER, *resolve_partnership(couple_families))
-        for (first, second), couple_families in families_by_couple.items()
-    )
+    for couple, couple_families in families_by_couple.items():
+        _add_partnership(couple, couple_families, parsed)
+
+
+def _add_partnership(couple: tuple[int, int], families: list[Family], parsed: ParsedImport) -> None:
+    qualifier, wedding = resolve_partnership(families)
+    if wedding and wedding.day is None:
+        kind = OmittedKind.PARTIAL_WEDDING_DATES
+        parsed.omitted_counts[kind] = parsed.omitted_counts.get(kind, 0) + 1
+        wedding = None
+    parsed.relations.append(ParsedRelation(*couple, RelationType.PARTNER, qualifier, wedding))
 
 
 def _order_last_names(individuals: list[Individual], relations: list[ParsedRelation]) -> None:

@@ -1,0 +1,176 @@
+"""The second half of an import: one transaction with a fixed number of bulk statements."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import insert, select
+from sqlalchemy.orm import Session
+
+from rowan.authorization import Viewer
+from rowan.domain.date_value import DateValue
+from rowan.domain.enums import DateKind, RuleType
+from rowan.domain.imports.matching import find_matches, get_default_person_ids
+from rowan.domain.imports.plan import CircleSnapshot, ImportPlan, build_import_plan
+from rowan.domain.imports.records import PERSON_FIELD_NAMES, ParsedImport, PersonFields
+from rowan.errors import ConflictError, InvalidFieldError
+from rowan.models.base import Base
+from rowan.models.date_event import DateEvent
+from rowan.models.imports import PersonSource
+from rowan.models.person import Person
+from rowan.models.relation import Relation
+from rowan.schemas.imports import ImportDecision, ImportResult
+from rowan.services.birthdays import build_person_event_values
+from rowan.services.imports.preview import build_count_values
+from rowan.services.imports.snapshot import load_circle_snapshot
+from rowan.services.imports.storage import (
+    FilledFields,
+    ImportChanges,
+    get_import,
+    import_changes_adapter,
+    parsed_import_adapter,
+)
+from rowan.services.people import require_people_capacity
+from rowan.services.records import build_record_values
+
+Row = dict[str, Any]
+
+
+def commit_import(
+    session: Session, viewer: Viewer, import_id: UUID, decisions: list[ImportDecision]
+) -> ImportResult:
+    record = get_import(session, viewer, import_id)
+    if record.undone_at is not None:
+        raise ConflictError("import_undone", f"import_id={import_id} was undone.")
+    if record.result_json is not None:
+        return ImportResult.model_validate_json(record.result_json)
+
+    # The circle may have changed since the preview, so it is matched and planned again.
+    parsed = parsed_import_adapter.validate_json(record.payload_json)
+    circle = load_circle_snapshot(session, viewer)
+    plan = build_import_plan(parsed, circle, _resolve_matches(parsed, circle, decisions))
+    require_people_capacity(
+        session, viewer, added_count=len(plan.new_people) + len(plan.placeholder_ids)
+    )
+
+    _insert_people(session, viewer, plan)
+    changes = ImportChanges(
+        committed_at=viewer.now,
+        person_ids={*plan.new_people, *plan.placeholder_ids},
+        relation_ids=_insert_relations(session, viewer, plan, circle),
+        filled_fields=_fill_missing_values(session, viewer, plan),
+        linked_source_keys=_insert_sources(session, parsed, plan, circle),
+    )
+    result = ImportResult(
+        id=record.id,
+        source=record.source,
+        committed_at=viewer.now,
+        **build_count_values(plan, plan.problems),
+    )
+    record.committed_at = viewer.now
+    record.result_json = result.model_dump_json()
+    record.payload_json = import_changes_adapter.dump_json(changes)
+    return result
+
+
+def _resolve_matches(
+    parsed: ParsedImport, circle: CircleSnapshot, decisions: list[ImportDecision]
+) -> dict[int, UUID]:
+    matches = find_matches(parsed.people, circle.people, circle.person_ids_by_source_key)
+    person_ids = get_default_person_ids(matches)
+    for decision in decisions:
+        if decision.record_index not in range(len(parsed.people)):
+            message = f"record_index={decision.record_index} is not in this import."
+            raise InvalidFieldError("decisions", "invalid", message)
+        if decision.person_id is None:
+            person_ids.pop(decision.record_index, None)
+        elif decision.person_id in circle.people:
+            person_ids[decision.record_index] = decision.person_id
+        else:
+            message = f"person_id={decision.person_id} is not in this circle."
+            raise ConflictError("import_match_deleted", message)
+    return person_ids
+
+
+def _insert_rows(session: Session, model: type[Base], rows: list[Row]) -> None:
+    if rows:
+        # Without render_nulls, each combination of null columns is a statement of its own.
+        session.execute(insert(model).execution_options(render_nulls=True), rows)
+
+
+def _insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
+    people = plan.new_people | dict.fromkeys(plan.placeholder_ids, PersonFields())
+    rows = [
+        build_record_values(viewer, person_id)
+        | {name: getattr(fields, name) for name in PERSON_FIELD_NAMES}
+        | {"first_name": fields.first_name or "", "is_placeholder": person_id not in plan.new_people}
+        for person_id, fields in people.items()
+    ]
+    _insert_rows(session, Person, rows)
+    event_rows = [event for row in rows for event in build_person_event_values(row)]
+    _insert_rows(session, DateEvent, event_rows)
+
+
+def _insert_relations(
+    session: Session, viewer: Viewer, plan: ImportPlan, circle: CircleSnapshot
+) -> set[UUID]:
+    rows = {link: build_record_values(viewer) | link._asdict() for link in plan.links}
+    _insert_rows(session, Relation, list(rows.values()))
+
+    people = {**circle.people, **plan.new_people}
+    anniversary_rows = [
+        _build_anniversary_row(
+            viewer, rows[link]["id"], wedding, [people[link.from_person], people[link.to_person]]
+        )
+        for link, wedding in plan.weddings.items()
+    ]
+    _insert_rows(session, DateEvent, anniversary_rows)
+    return {row["id"] for row in rows.values()}
+
+
+def _build_anniversary_row(
+    viewer: Viewer, relation_id: UUID, wedding: DateValue, couple: list[PersonFields]
+) -> Row:
+    names = [person.first_name or person.last_name or "?" for person in couple]
+    return build_record_values(viewer) | {
+        "relation_id": relation_id,
+        "kind": DateKind.ANNIVERSARY,
+        "title": " & ".join(names),
+        "rule_type": RuleType.FIXED,
+        "rule": {"month": wedding.month, "day": wedding.day},
+        "base_year": wedding.year,
+    }
+
+
+def _fill_missing_values(
+    session: Session, viewer: Viewer, plan: ImportPlan
+) -> dict[UUID, FilledFields]:
+    filled_fields = {}
+    event_rows = []
+    for person in session.scalars(select(Person).where(Person.id.in_(plan.missing_values))).all():
+        values = plan.missing_values[person.id]
+        for name, value in values.items():
+            setattr(person, name, value)
+        person.mark_updated(viewer.now)
+        filled_fields[person.id] = FilledFields(person.version, list(values))
+        # Only a date that was missing lacks its event.
+        new_dates = {"birth": values.get("birth"), "death": values.get("death")}
+        event_rows += build_person_event_values(
+            build_record_values(viewer, person.id)
+            | {"created_by": person.created_by, "first_name": person.first_name, **new_dates}
+        )
+    _insert_rows(session, DateEvent, event_rows)
+    return filled_fields
+
+
+def _insert_sources(
+    session: Session, parsed: ParsedImport, plan: ImportPlan, circle: CircleSnapshot
+) -> dict[UUID, str]:
+    """Return the source keys recorded for people who existed before the import."""
+    sources = [
+        (person_id, record.source_key)
+        for person_id, record in zip(plan.person_ids, parsed.people, strict=True)
+        if circle.person_ids_by_source_key.get(record.source_key) != person_id
+    ]
+    rows = [{"person_id": person_id, "source_key": key} for person_id, key in sources]
+    _insert_rows(session, PersonSource, rows)
+    return {person_id: key for person_id, key in sources if person_id in circle.people}
