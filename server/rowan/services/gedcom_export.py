@@ -9,6 +9,7 @@ from rowan.domain.date_value import DateValue
 from rowan.domain.enums import DateKind, DatePrecision, RelationType, RuleType
 from rowan.domain.imports.gedcom.writer import ExportTree, write_gedcom
 from rowan.domain.imports.records import ParsedRelation
+from rowan.domain.rules import FixedRule
 from rowan.models.date_event import DateEvent
 from rowan.models.relation import Relation
 from rowan.services.imports.snapshot import load_circle_snapshot
@@ -54,13 +55,13 @@ def _load_weddings(session: Session, viewer: Viewer) -> dict[tuple[UUID, UUID], 
         .where(
             Relation.circle_id == viewer.circle.id,
             DateEvent.kind == DateKind.ANNIVERSARY,
-            DateEvent.rule_type == RuleType.FIXED,
         )
         .order_by(DateEvent.created_at.desc())
     )
     return {
-        (from_id, to_id): _build_wedding_date(year, rule["month"], rule["day"])
+        (from_id, to_id): _build_wedding_date(year, rule.month, rule.day)
         for from_id, to_id, rule, year in rows
+        if isinstance(rule, FixedRule)
     }
 
 

@@ -23,7 +23,7 @@ from rowan.services.birthdays import sync_person_events
 from rowan.services.imports.snapshot import get_person_fields
 from rowan.services.person_deletion import soft_delete_people
 from rowan.services.records import get_record, require_record_ids
-from rowan.services.relations import load_relation_links
+from rowan.services.kinship import load_relation_links
 
 # Tags and questions move unread, so that private and deleted stories keep their person too.
 _ALL_ROWS = {"include_private": True, "include_deleted": True}

@@ -12,6 +12,7 @@ from rowan.domain.enums import DateKind, RuleType
 from rowan.domain.imports.matching import find_matches, get_default_person_ids
 from rowan.domain.imports.plan import CircleSnapshot, ImportPlan, build_import_plan
 from rowan.domain.imports.records import PERSON_FIELD_NAMES, ParsedImport, PersonFields
+from rowan.domain.limits import MAX_NAME_LENGTH
 from rowan.errors import ConflictError, InvalidFieldError
 from rowan.models.base import Base
 from rowan.models.date_event import DateEvent
@@ -19,7 +20,7 @@ from rowan.models.imports import PersonSource
 from rowan.models.person import Person
 from rowan.models.relation import Relation
 from rowan.schemas.imports import ImportDecision, ImportResult
-from rowan.services.birthdays import build_person_event_values
+from rowan.services.birthdays import build_fixed_rule, sync_people_events
 from rowan.services.imports.preview import build_count_values
 from rowan.services.imports.snapshot import load_circle_snapshot
 from rowan.services.imports.storage import (
@@ -106,8 +107,8 @@ def _insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
         for person_id, fields in people.items()
     ]
     _insert_rows(session, Person, rows)
-    event_rows = [event for row in rows for event in build_person_event_values(row)]
-    _insert_rows(session, DateEvent, event_rows)
+    people_with_birthdays = [Person(**row) for row in rows if row["birth"] and row["birth"].day]
+    sync_people_events(session, people_with_birthdays, viewer.now)
 
 
 def _insert_relations(
@@ -134,9 +135,8 @@ def _build_anniversary_row(
     return build_record_values(viewer) | {
         "relation_id": relation_id,
         "kind": DateKind.ANNIVERSARY,
-        "title": " & ".join(names),
-        "rule_type": RuleType.FIXED,
-        "rule": {"month": wedding.month, "day": wedding.day},
+        "title": " & ".join(names)[:MAX_NAME_LENGTH],
+        "rule": build_fixed_rule(wedding),
         "base_year": wedding.year,
     }
 
@@ -145,20 +145,14 @@ def _fill_missing_values(
     session: Session, viewer: Viewer, plan: ImportPlan
 ) -> dict[UUID, FilledFields]:
     filled_fields = {}
-    event_rows = []
-    for person in session.scalars(select(Person).where(Person.id.in_(plan.missing_values))).all():
+    people = session.scalars(select(Person).where(Person.id.in_(plan.missing_values))).all()
+    for person in people:
         values = plan.missing_values[person.id]
         for name, value in values.items():
             setattr(person, name, value)
         person.mark_updated(viewer.now)
         filled_fields[person.id] = FilledFields(person.version, list(values))
-        # Only a date that was missing lacks its event.
-        new_dates = {"birth": values.get("birth"), "death": values.get("death")}
-        event_rows += build_person_event_values(
-            build_record_values(viewer, person.id)
-            | {"created_by": person.created_by, "first_name": person.first_name, **new_dates}
-        )
-    _insert_rows(session, DateEvent, event_rows)
+    sync_people_events(session, people, viewer.now)
     return filled_fields
 
 

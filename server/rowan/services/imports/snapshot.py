@@ -10,7 +10,7 @@ from rowan.domain.imports.plan import CircleSnapshot
 from rowan.domain.imports.records import PERSON_FIELD_NAMES, PersonFields, compute_uid_source_key
 from rowan.models.imports import PersonSource
 from rowan.models.person import Person
-from rowan.services.relations import load_relation_links
+from rowan.services.kinship import load_relation_links
 
 _FIELD_COLUMNS = [getattr(Person, name) for name in PERSON_FIELD_NAMES]
 

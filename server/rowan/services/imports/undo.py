@@ -20,12 +20,12 @@ from rowan.models.person import Person
 from rowan.models.relation import Relation
 from rowan.models.story import Story, StoryPerson
 from rowan.schemas.imports import ImportUndoResult
+from rowan.services.birthdays import sync_people_events
 from rowan.services.imports.storage import ImportChanges, get_import, import_changes_adapter
 from rowan.services.person_deletion import soft_delete_people
 
 # SQLite binds at most 32,766 parameters, and a statement may use each ID twice.
 _BATCH_SIZE = 10_000
-_EVENT_KINDS_BY_FIELD = {"birth": DateKind.BIRTHDAY, "death": DateKind.REMEMBRANCE}
 
 
 class _RelationState(NamedTuple):
@@ -144,17 +144,11 @@ def _delete_relations_of_existing_people(
 
 def _clear_filled_fields(session: Session, viewer: Viewer, changes: ImportChanges) -> None:
     empty_fields = PersonFields(first_name="")
-    person_ids_by_field: dict[str, list[UUID]] = {}
-    for person in session.scalars(select(Person).where(Person.id.in_(changes.filled_fields))).all():
+    people = session.scalars(select(Person).where(Person.id.in_(changes.filled_fields))).all()
+    for person in people:
         filled_fields = changes.filled_fields[person.id]
         if person.version == filled_fields.version:
             person.mark_updated(viewer.now)
             for name in filled_fields.field_names:
                 setattr(person, name, getattr(empty_fields, name))
-                person_ids_by_field.setdefault(name, []).append(person.id)
-
-    for name, kind in _EVENT_KINDS_BY_FIELD.items():
-        person_ids = person_ids_by_field.get(name, [])
-        session.execute(
-            delete(DateEvent).where(DateEvent.person_id.in_(person_ids), DateEvent.kind == kind)
-        )
+    sync_people_events(session, people, viewer.now)
