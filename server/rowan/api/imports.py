@@ -1,5 +1,4 @@
 from http import HTTPStatus
-from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, UploadFile

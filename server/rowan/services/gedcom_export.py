@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
 from rowan.domain.date_value import DateValue
-from rowan.domain.enums import DateKind, DatePrecision, RelationType, RuleType
+from rowan.domain.enums import DateKind, DatePrecision, RelationType
 from rowan.domain.imports.gedcom.writer import ExportTree, write_gedcom
 from rowan.domain.imports.records import ParsedRelation
 from rowan.domain.rules import FixedRule

@@ -6,7 +6,7 @@ from sqlalchemy import delete, or_, select, update
 from sqlalchemy.orm import Session, aliased
 
 from rowan.authorization import Viewer, require_edit_permission
-from rowan.domain.enums import DateKind, RelationType
+from rowan.domain.enums import RelationType
 from rowan.domain.imports.matching import find_merged_values
 from rowan.domain.imports.records import compute_uid_source_key
 from rowan.domain.occurrences import PERSON_DATE_KINDS
@@ -21,9 +21,9 @@ from rowan.models.relation import Relation
 from rowan.models.story import StoryPerson
 from rowan.services.birthdays import sync_person_events
 from rowan.services.imports.snapshot import get_person_fields
+from rowan.services.kinship import load_relation_links
 from rowan.services.person_deletion import soft_delete_people
 from rowan.services.records import get_record, require_record_ids
-from rowan.services.kinship import load_relation_links
 
 # Tags and questions move unread, so that private and deleted stories keep their person too.
 _ALL_ROWS = {"include_private": True, "include_deleted": True}

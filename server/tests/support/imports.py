@@ -37,7 +37,9 @@ def list_january_labels(user, circle_path):
 
 def list_relations(user, circle_path):
     """Return sorted (from, type, qualifier, to) tuples, with "?" for a placeholder."""
-    names = {person["id"]: person["first_name"] for person in user.get_json(f"{circle_path}/people")}
+    names = {
+        person["id"]: person["first_name"] for person in user.get_json(f"{circle_path}/people")
+    }
     return sorted(
         (
             names.get(relation["from_person"], "?"),

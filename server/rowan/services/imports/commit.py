@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
 from rowan.domain.date_value import DateValue
-from rowan.domain.enums import DateKind, RuleType
+from rowan.domain.enums import DateKind
 from rowan.domain.imports.matching import find_matches, get_default_person_ids
 from rowan.domain.imports.plan import CircleSnapshot, ImportPlan, build_import_plan
 from rowan.domain.imports.records import PERSON_FIELD_NAMES, ParsedImport, PersonFields
@@ -103,7 +103,10 @@ def _insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
     rows = [
         build_record_values(viewer, person_id)
         | {name: getattr(fields, name) for name in PERSON_FIELD_NAMES}
-        | {"first_name": fields.first_name or "", "is_placeholder": person_id not in plan.new_people}
+        | {
+            "first_name": fields.first_name or "",
+            "is_placeholder": person_id not in plan.new_people,
+        }
         for person_id, fields in people.items()
     ]
     _insert_rows(session, Person, rows)

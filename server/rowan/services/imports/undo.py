@@ -9,7 +9,6 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
-from rowan.domain.enums import DateKind
 from rowan.domain.imports.records import PersonFields
 from rowan.domain.occurrences import PERSON_DATE_KINDS
 from rowan.errors import ConflictError
