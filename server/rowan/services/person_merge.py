@@ -1,5 +1,6 @@
 """Merges a duplicate into the person who stays. The duplicate goes to Recently deleted."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, or_, select, update
@@ -108,7 +109,8 @@ def _move_relations(session: Session, viewer: Viewer, person: Person, duplicate:
             relation.from_person, relation.to_person = link.from_person, link.to_person
             relation.mark_updated(viewer.now)
         elif violation is RelationViolation.DUPLICATE:
-            _merge_equal_relations(session, own_relations[_get_relation_key(link)], relation)
+            own_relation = own_relations[_get_relation_key(link)]
+            _merge_equal_relations(session, own_relation, relation, viewer.now)
         else:
             skipped_count += 1
     return skipped_count
@@ -128,7 +130,9 @@ def _get_relation_key(link: RelationLink) -> frozenset[UUID] | tuple[UUID, UUID]
     return frozenset(person_ids) if link.type is RelationType.PARTNER else person_ids
 
 
-def _merge_equal_relations(session: Session, kept: Relation, duplicate: Relation) -> None:
+def _merge_equal_relations(
+    session: Session, kept: Relation, duplicate: Relation, now: datetime
+) -> None:
     kept.twin_group = kept.twin_group or duplicate.twin_group
     if kept.type is not RelationType.PARTNER:
         return
@@ -139,6 +143,8 @@ def _merge_equal_relations(session: Session, kept: Relation, duplicate: Relation
     for event in events:
         if event.rule not in kept_rules:
             event.relation_id = kept.id
+        elif event.relation_id == duplicate.id:
+            event.deleted_at = now
 
 
 def _move_references(session: Session, person: Person, duplicate: Person) -> None:

@@ -115,6 +115,33 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_user_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("circle_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("gedcom", "csv", "contacts", name="importsource", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("committed_at", sa.DateTime(), nullable=True),
+        sa.Column("undone_at", sa.DateTime(), nullable=True),
+        sa.Column("result_json", sa.String(), nullable=True),
+        sa.Column("payload_json", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["circle_id"], ["circles.id"], name=op.f("fk_imports_circle_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_imports_created_by"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_imports")),
+    )
+    with op.batch_alter_table("imports", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_imports_circle_id"), ["circle_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_imports_created_by"), ["created_by"], unique=False)
+
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("circle_id", sa.Uuid(), nullable=False),
@@ -340,6 +367,24 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_newsletter_deliveries_user_id"), ["user_id"], unique=False
+        )
+
+    op.create_table(
+        "person_sources",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("source_key", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_person_sources_person_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_person_sources")),
+    )
+    with op.batch_alter_table("person_sources", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_person_sources_person_id"), ["person_id"], unique=False
         )
 
     op.create_table(
@@ -670,6 +715,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_photos_circle_id"))
 
     op.drop_table("photos")
+    with op.batch_alter_table("person_sources", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_person_sources_person_id"))
+
+    op.drop_table("person_sources")
     with op.batch_alter_table("newsletter_deliveries", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_newsletter_deliveries_user_id"))
         batch_op.drop_index(batch_op.f("ix_newsletter_deliveries_status"))
@@ -704,6 +753,11 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_invites_circle_id"))
 
     op.drop_table("invites")
+    with op.batch_alter_table("imports", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_imports_created_by"))
+        batch_op.drop_index(batch_op.f("ix_imports_circle_id"))
+
+    op.drop_table("imports")
     with op.batch_alter_table("user_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
 

@@ -100,7 +100,7 @@ def _insert_rows(session: Session, model: type[Base], rows: list[Row]) -> None:
 
 def _insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
     people = plan.new_people | dict.fromkeys(plan.placeholder_ids, PersonFields())
-    rows = [
+    rows: list[Row] = [
         build_record_values(viewer, person_id)
         | {name: getattr(fields, name) for name in PERSON_FIELD_NAMES}
         | {

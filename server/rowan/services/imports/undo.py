@@ -43,8 +43,10 @@ def undo_import(session: Session, viewer: Viewer, import_id: UUID) -> ImportUndo
     changes = import_changes_adapter.validate_json(record.payload_json)
 
     relations = _load_relation_states(session, viewer, changes)
-    result = _delete_unused_people(session, viewer, changes, relations)
-    _delete_relations_of_existing_people(session, changes, relations)
+    removed_ids, result = _find_removable_people(session, viewer, changes, relations)
+    for batch in _split_into_batches(list(removed_ids)):
+        soft_delete_people(session, batch, viewer.now)
+    _delete_relations(session, changes, relations, removed_ids)
     _clear_filled_fields(session, viewer, changes)
     session.execute(
         delete(PersonSource).where(
@@ -103,9 +105,9 @@ def _find_used_person_ids(
     return used_ids
 
 
-def _delete_unused_people(
+def _find_removable_people(
     session: Session, viewer: Viewer, changes: ImportChanges, relations: list[_RelationState]
-) -> ImportUndoResult:
+) -> tuple[set[UUID], ImportUndoResult]:
     rows = session.execute(
         select(Person.id, Person.is_placeholder).where(Person.circle_id == viewer.circle.id)
     ).all()
@@ -119,25 +121,31 @@ def _delete_unused_people(
     )
     kept_ids |= {parent_id for parent_id in placeholder_ids if kept_child_counts[parent_id] > 1}
     removed_ids = imported_ids - kept_ids
-    for batch in _split_into_batches(list(removed_ids)):
-        soft_delete_people(session, batch, viewer.now)
-    return ImportUndoResult(
+    return removed_ids, ImportUndoResult(
         removed_person_count=len(removed_ids - placeholder_ids),
         kept_person_count=len(kept_ids - placeholder_ids),
     )
 
 
-def _delete_relations_of_existing_people(
-    session: Session, changes: ImportChanges, relations: list[_RelationState]
+def _delete_relations(
+    session: Session,
+    changes: ImportChanges,
+    relations: list[_RelationState],
+    removed_person_ids: set[UUID],
 ) -> None:
-    """A relation of an imported person is kept or soft-deleted with that person instead."""
-    relation_ids = [
-        relation.id
-        for relation in relations
-        if relation.is_unchanged and changes.person_ids.isdisjoint(relation.person_ids)
+    """Delete the imported relations and anniversaries that deleting people leaves behind."""
+    unchanged = [relation for relation in relations if relation.is_unchanged]
+    ids_between_existing_people = [
+        relation.id for relation in unchanged if changes.person_ids.isdisjoint(relation.person_ids)
     ]
-    for batch in _split_into_batches(relation_ids):
+    soft_deleted_ids = [
+        relation.id
+        for relation in unchanged
+        if removed_person_ids.intersection(relation.person_ids)
+    ]
+    for batch in _split_into_batches(ids_between_existing_people + soft_deleted_ids):
         session.execute(delete(DateEvent).where(DateEvent.relation_id.in_(batch)))
+    for batch in _split_into_batches(ids_between_existing_people):
         session.execute(delete(Relation).where(Relation.id.in_(batch)))
 
 
