@@ -15,7 +15,8 @@ from pydantic import BaseModel, JsonValue
 from dev.server.loopback_server import LoopbackServer
 
 BOT_TOKEN = "123456:fake-bot-token"
-BOT_USERNAME = "rowan_fake_bot"
+# Not a valid Telegram username, so a development link cannot reach a real bot.
+BOT_USERNAME = "rowan-fake-bot"
 MAX_MESSAGE_LENGTH = 4096
 # Shorter than a real long poll, so that shutdown is quick.
 MAX_POLL_SECONDS = 1

@@ -1,9 +1,9 @@
 """The Telegram Bot API. This is the only module that reads the bot token."""
 
 import logging
-import time
 from collections.abc import Mapping
 from http import HTTPStatus
+from time import sleep
 
 import httpx
 from pydantic import BaseModel, Field, JsonValue, TypeAdapter, ValidationError
@@ -118,7 +118,7 @@ class TelegramGateway:
         except FloodControlError as error:
             if error.retry_after_seconds > MAX_RATE_LIMIT_WAIT_SECONDS:
                 raise
-            time.sleep(error.retry_after_seconds)
+            sleep(error.retry_after_seconds)
             self._call_method("sendMessage", parameters)
 
     def get_updates(self, offset: int, poll_seconds: int) -> list[TelegramUpdate]:

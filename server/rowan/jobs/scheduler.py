@@ -8,10 +8,12 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from rowan.context import AppContext
 from rowan.jobs.cleanup import clean_up
 from rowan.jobs.newsletters import send_newsletters
+from rowan.jobs.reminders import send_reminders
 from rowan.jobs.telegram_updates import poll_telegram
 
 # Each job is also a `rowan` command of the same name.
 JOBS: dict[str, Callable[[AppContext], object]] = {
+    "send-reminders": send_reminders,
     "clean-up": clean_up,
     "send-newsletters": send_newsletters,
 }

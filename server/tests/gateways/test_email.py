@@ -2,7 +2,6 @@ from dataclasses import replace
 
 import pytest
 
-from dev.server.smtp_sink import SmtpSink
 from rowan.domain.enums import Locale
 from rowan.gateways.email import EmailGateway, OutgoingEmail
 from rowan.gateways.errors import (
@@ -12,28 +11,8 @@ from rowan.gateways.errors import (
     UnknownOutcomeError,
 )
 from rowan.services.sign_in_email import build_sign_in_email
-from rowan.settings import Settings
 
 EMAIL = OutgoingEmail(to="ann@example.com", subject="Hello", text="Text", html="<p>HTML</p>")
-
-
-@pytest.fixture
-def smtp_sink():
-    with SmtpSink() as sink:
-        yield sink
-
-
-@pytest.fixture
-def settings(smtp_sink, tmp_path):
-    return Settings(
-        data_directory=tmp_path,
-        secret_key="k" * 32,
-        public_url="https://rowan.example.com",
-        email_from="Rowan <rowan@example.com>",
-        smtp_host=smtp_sink.host,
-        smtp_port=smtp_sink.port,
-        smtp_security="none",
-    )
 
 
 def test_sign_in_email_has_the_code_in_both_parts(settings, smtp_sink):

@@ -1,0 +1,97 @@
+from collections.abc import Sequence
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from rowan.context import AppContext
+from rowan.domain.channels import ReminderChannel
+from rowan.domain.rules import Rule
+from rowan.gateways.email import EmailConnection
+from rowan.models.reminder_log import ReminderLog
+from rowan.models.user import User
+from rowan.services import reminder_checks
+from rowan.services.delivery import Dispatcher, fail_stale_deliveries
+from rowan.services.due_reminders import (
+    DueMessage,
+    ReminderKey,
+    find_upcoming_rules,
+    load_due_messages,
+)
+from rowan.services.reminder_messages import (
+    build_reminder_email,
+    build_telegram_text,
+    split_for_telegram,
+)
+from rowan.services.telegram import send_chat_message
+
+# Small enough that a batch's data is at most seconds old when its last message is sent.
+USER_BATCH_SIZE = 200
+
+
+def send_reminders(context: AppContext) -> None:
+    """Send the reminders that are due and unsent. Safe beside another run."""
+    now = context.clock.now()
+    with context.database.begin_write() as session:
+        fail_stale_deliveries(session, ReminderLog, now)
+        reminder_checks.reset_checks_after_changes(session)
+    with context.database.begin_read() as session:
+        user_ids_by_date = reminder_checks.find_unchecked_user_ids(session, now)
+
+    with context.email_gateway.open_connection() as email_connection:
+        run = _ReminderRun(context, email_connection)
+        for send_date, user_ids in user_ids_by_date.items():
+            run.remind_users(user_ids, send_date)
+
+
+class _ReminderRun:
+    def __init__(self, context: AppContext, email_connection: EmailConnection) -> None:
+        self._context = context
+        self._email_connection = email_connection
+        self._dispatchers = {channel: Dispatcher(context) for channel in ReminderChannel}
+
+    def remind_users(self, user_ids: Sequence[UUID], send_date: date) -> None:
+        with self._context.database.begin_read() as session:
+            rules = find_upcoming_rules(session, send_date)
+        for start in range(0, len(user_ids), USER_BATCH_SIZE):
+            if self._context.shutdown_requested.is_set():
+                return
+            self._remind_batch(user_ids[start : start + USER_BATCH_SIZE], send_date, rules)
+
+    def _remind_batch(self, user_ids: Sequence[UUID], send_date: date, rules: list[Rule]) -> None:
+        context = self._context
+        with context.database.begin_read() as session:
+            users = session.scalars(select(User).where(User.id.in_(user_ids))).all()
+            messages = load_due_messages(session, context.settings, users, send_date, rules)
+
+        # A user with an unsettled item stays unchecked, so the next run retries it.
+        unsettled_user_ids = set()
+        for message in messages:
+            for keys in _split_message(message):
+                if not self._deliver_items(message, keys):
+                    unsettled_user_ids.add(message.user.id)
+
+        settled_user_ids = [user_id for user_id in user_ids if user_id not in unsettled_user_ids]
+        with context.database.begin_write() as session:
+            reminder_checks.mark_users_checked(session, settled_user_ids, send_date)
+
+    def _deliver_items(self, message: DueMessage, keys: list[ReminderKey]) -> bool:
+        logs = [ReminderLog(**key._asdict()) for key in keys]
+        return self._dispatchers[message.channel].deliver(
+            logs, lambda claimed_logs: self._send_items(message, claimed_logs)
+        )
+
+    def _send_items(self, message: DueMessage, logs: list[ReminderLog]) -> None:
+        reminders = [message.reminders[ReminderKey.from_log(log)] for log in logs]
+        if message.channel is ReminderChannel.TELEGRAM:
+            send_chat_message(self._context, message.user, build_telegram_text(reminders))
+        else:
+            email = build_reminder_email(self._context.settings, message.user, reminders)
+            self._email_connection.send_email(email)
+
+
+def _split_message(message: DueMessage) -> list[list[ReminderKey]]:
+    """Each part is claimed on its own, so that a retry repeats no delivered part."""
+    if message.channel is ReminderChannel.TELEGRAM:
+        return split_for_telegram(message.reminders)
+    return [list(message.reminders)]
