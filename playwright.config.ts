@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
 import type { TestOptions, WorkerOptions } from './e2e/support/fixtures';
+import { DEFAULT_VIEWPORT } from './e2e/support/screenshots';
 
 export default defineConfig<TestOptions, WorkerOptions>({
   globalSetup: './e2e/support/exportPreview.ts',
@@ -12,7 +13,7 @@ export default defineConfig<TestOptions, WorkerOptions>({
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 20_000,
-    viewport: { width: 390, height: 844 },
+    viewport: DEFAULT_VIEWPORT,
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import {
   Icon,
@@ -32,7 +33,9 @@ function CircleSwitcher(): ReactElement {
         onPress={sheet.open}
         className="-mb-2 min-h-11 max-w-full flex-row items-center gap-1.5 self-start"
       >
-        <Logo size={22} />
+        <View>
+          <Logo size={22} />
+        </View>
         <Text variant="label" numberOfLines={1} className="shrink text-[13px] text-primary">
           {activeCircle.name}
         </Text>

@@ -6,6 +6,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { SCREENSHOT_DIRECTORY } from './paths';
 
+export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+
 const VARIANTS = [
   { name: '320-dark', width: 320, height: 640, colorScheme: 'dark' },
   { name: '320-light', width: 320, height: 640, colorScheme: 'light' },
@@ -21,6 +23,12 @@ function getSelectedVariants(): (typeof VARIANTS)[number][] {
   return VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true);
 }
 
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // Chromium drops the change event if a render reads the media query before the next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** Layout and animations run in JavaScript, so this waits for two identical frames. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let screenshot: Buffer = Buffer.alloc(0);
@@ -33,7 +41,11 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // The dialog role exists only in the preview, on a Modal that the sheet library cannot label.
+    .disableRules('aria-dialog-name')
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -45,12 +57,18 @@ export async function captureScreenshots(
   name: string,
   options: CaptureOptions = {},
 ): Promise<void> {
+  const initialViewport = page.viewportSize() ?? DEFAULT_VIEWPORT;
   await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
+  // An open sheet keeps its position when the window's height changes.
+  const isSheetOpen = (await page.getByRole('dialog').count()) > 0;
+  const fixedHeight = isSheetOpen ? initialViewport.height : options.height;
   for (const { name: variantName, width, height, colorScheme } of getSelectedVariants()) {
-    await page.setViewportSize({ width, height: options.height ?? height });
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
+    await page.setViewportSize({ width, height: fixedHeight ?? height });
     const fileName = `${name}-${variantName}.png`;
     await writeFile(path.join(SCREENSHOT_DIRECTORY, fileName), await takeStableScreenshot(page));
     expect.soft(await findSeriousViolations(page), `axe findings in ${fileName}`).toEqual([]);
   }
+  await setColorScheme(page, 'light');
+  await page.setViewportSize(initialViewport);
 }
