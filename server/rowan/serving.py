@@ -1,5 +1,6 @@
 import gc
 import logging
+import signal
 
 import uvicorn
 from fastapi import FastAPI
@@ -18,6 +19,9 @@ def serve_app(app: FastAPI, context: AppContext, host: str, port: int) -> None:
     """Serve `app` and run the background jobs until SIGINT or SIGTERM."""
     # Keeps start-up objects out of later collections, which large lists would trigger.
     gc.freeze()
+    # Uvicorn re-raises the signal after its own shutdown. SIGTERM's default action would then end
+    # the process before the jobs have stopped.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with run_background_jobs(context):
         uvicorn.run(
             app,

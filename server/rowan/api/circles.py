@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from rowan.api.dependencies import CurrentUser, CurrentViewer, DbSession, Now
+from rowan.api.dependencies import Context, CurrentUser, CurrentViewer, DbSession, Now
 from rowan.schemas.circles import CircleCreate, CircleRead, CircleUpdate, MePersonUpdate
 from rowan.services import circles
 
@@ -34,8 +34,8 @@ def update_circle(changes: CircleUpdate, session: DbSession, viewer: CurrentView
 
 
 @router.delete("/circles/{circle_id}", status_code=HTTPStatus.NO_CONTENT)
-def delete_circle(session: DbSession, viewer: CurrentViewer) -> None:
-    circles.delete_circle(session, viewer)
+def delete_circle(session: DbSession, viewer: CurrentViewer, context: Context) -> None:
+    circles.delete_circle(session, context.photo_storage, viewer)
 
 
 @router.put("/circles/{circle_id}/me")

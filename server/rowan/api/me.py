@@ -27,6 +27,6 @@ def export_my_data(session: DbSession, user: CurrentUser, now: Now) -> UserExpor
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
-def delete_me(session: DbSession, user: CurrentUser) -> None:
+def delete_me(session: DbSession, user: CurrentUser, context: Context) -> None:
     """Answer 409 while the user owns a circle."""
-    account_deletion.delete_account(session, user)
+    account_deletion.delete_account(session, context.photo_storage, user)

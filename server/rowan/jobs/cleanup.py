@@ -4,6 +4,7 @@ from rowan.context import AppContext
 from rowan.models.date_event import DateEvent
 from rowan.models.person import Person
 from rowan.models.story import Story
+from rowan.services.photo_deletion import delete_orphaned_photos
 from rowan.services.records import DELETED_RECORD_RETENTION
 from rowan.services.sessions import delete_expired_sessions
 from rowan.services.sign_in import delete_expired_codes
@@ -22,3 +23,4 @@ def clean_up(context: AppContext) -> None:
                 .where(model.deleted_at <= now - DELETED_RECORD_RETENTION)
                 .execution_options(include_deleted=True, include_private=True)
             )
+    delete_orphaned_photos(context)

@@ -1,7 +1,7 @@
 """The export file. docs/export.md documents it; a breaking change increments format_version."""
 
 from datetime import datetime, time
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID
 
 from pydantic import AliasChoices, Field
@@ -21,6 +21,7 @@ from rowan.domain.enums import (
 )
 from rowan.schemas.base import ResponseSchema
 from rowan.schemas.members import MemberRead
+from rowan.schemas.rules import RuleFields
 
 
 class ExportedUser(ResponseSchema):
@@ -72,7 +73,7 @@ class ExportedDateEvent(_ExportedRecord):
     kind: DateKind
     title: str
     rule_type: RuleType
-    rule: dict[str, Any]
+    rule: RuleFields
     start_time: time | None
     duration_min: int | None
     time_zone: str | None

@@ -3,12 +3,14 @@ from sqlalchemy.orm import Session
 
 from rowan.domain.enums import StoryVisibility
 from rowan.errors import ConflictError
+from rowan.gateways.photo_storage import PhotoStorage
 from rowan.models.circle import Circle
 from rowan.models.story import Story
 from rowan.models.user import SignInCode, User
+from rowan.services.photo_deletion import delete_private_photos
 
 
-def delete_account(session: Session, user: User) -> None:
+def delete_account(session: Session, photo_storage: PhotoStorage, user: User) -> None:
     """Delete the user and their private stories.
 
     Foreign keys delete their sessions and memberships, and clear created_by in the records that
@@ -16,6 +18,7 @@ def delete_account(session: Session, user: User) -> None:
     """
     if session.scalar(select(exists().where(Circle.owner_id == user.id))):
         raise ConflictError("owns_circles", "Transfer or delete every owned circle first.")
+    delete_private_photos(session, photo_storage, user.id)
     session.execute(
         delete(Story)
         .where(Story.created_by == user.id, Story.visibility == StoryVisibility.PRIVATE)

@@ -7,10 +7,12 @@ from sqlalchemy.orm import Session, aliased
 from rowan.authorization import Viewer, require_owner
 from rowan.domain.enums import Role
 from rowan.errors import ConflictError
+from rowan.gateways.photo_storage import PhotoStorage
 from rowan.models.circle import Circle, Membership
 from rowan.models.person import Person
 from rowan.models.user import User
 from rowan.schemas.circles import CircleCreate, CircleRead, CircleUpdate
+from rowan.services.photo_deletion import delete_circle_photos
 from rowan.services.records import require_record_ids
 
 
@@ -74,9 +76,10 @@ def update_circle(viewer: Viewer, changes: CircleUpdate) -> None:
         setattr(viewer.circle, field, value)
 
 
-def delete_circle(session: Session, viewer: Viewer) -> None:
+def delete_circle(session: Session, photo_storage: PhotoStorage, viewer: Viewer) -> None:
     """Delete the circle for good. Foreign keys cascade to all its records."""
     require_owner(viewer)
+    delete_circle_photos(session, photo_storage, viewer.circle.id)
     session.delete(viewer.circle)
 
 

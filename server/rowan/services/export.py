@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -11,6 +12,7 @@ from sqlalchemy.orm import Session
 from rowan.models.circle import Circle, Membership
 from rowan.models.date_event import DateEvent, DateMute
 from rowan.models.person import Person
+from rowan.models.photo import Photo
 from rowan.models.relation import Relation
 from rowan.models.story import Story, StoryPerson, StoryViewer
 from rowan.models.user import User
@@ -73,11 +75,15 @@ def _export_stories(session: Session, circle: Circle) -> list[ExportedStory]:
         session, circle, select(StoryPerson.story_id, Person.id).join_from(StoryPerson, Person)
     )
     viewer_ids = _group_by_story(session, circle, select(StoryViewer.story_id, StoryViewer.user_id))
+    photo_ids = _group_by_story(
+        session, circle, select(Photo.story_id, Photo.id).order_by(Photo.position)
+    )
     stories = _load_records(session, Story, circle)
     exported_stories = [ExportedStory.model_validate(story) for story in stories]
     for story in exported_stories:
         story.person_ids = person_ids[story.id]
         story.viewer_ids = viewer_ids[story.id]
+        story.photo_ids = photo_ids[story.id]
     return exported_stories
 
 
@@ -87,7 +93,7 @@ def _load_records(session: Session, model: type[RecordT], circle: Circle) -> Seq
 
 
 def _group_by_story(
-    session: Session, circle: Circle, links: Select[UUID, UUID]
+    session: Session, circle: Circle, links: Select[Any, UUID]
 ) -> defaultdict[UUID, list[UUID]]:
     """Run `links`, which selects (story ID, linked ID), for the circle's readable stories."""
     circle_story_ids = select(Story.id).where(Story.circle_id == circle.id)

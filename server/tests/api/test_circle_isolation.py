@@ -1,19 +1,9 @@
-"""Takes every circle route from the OpenAPI document, so a new route is covered automatically."""
-
 import re
 from uuid import uuid4
 
 import pytest
 
-from rowan.main import create_api
-
-CIRCLE_PREFIX = "/circles/{circle_id}"
-CIRCLE_ROUTES = [
-    (method.upper(), path)
-    for path, operations in create_api().openapi()["paths"].items()
-    for method in operations
-    if path.startswith(CIRCLE_PREFIX)
-]
+from tests.support.routes import CIRCLE_PREFIX, CIRCLE_ROUTES
 
 
 def send_request(user, method, route, circle_path):
