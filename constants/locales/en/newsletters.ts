@@ -1,1 +1,43 @@
-export const newsletters = {};
+export const newsletters = {
+  title: 'Newsletter',
+  nextIssue: 'The next issue comes on %{date}',
+  nextIssueHint: 'Stories written this month will be in it.',
+  pastIssues: 'Earlier issues',
+  latestIssue: 'Latest issue',
+  readIssue: 'Read this issue',
+  storyCount: { one: '%{count} story', other: '%{count} stories' },
+  noStories: 'No new stories',
+  unplayedQuiz: 'Quiz to play',
+  birthdays: 'Birthdays',
+  stories: 'New in the chronicle',
+  more: 'And %{count} more',
+  author: 'By %{name}',
+  formerMember: 'Former member',
+  empty: {
+    title: 'Your first issue comes on %{date}',
+    message: 'It gathers the month’s birthdays, your new stories and a little quiz about you all.',
+    action: 'Write a story for it',
+  },
+  emptyIssue: {
+    title: 'Nothing is left in this issue',
+    message: 'What it held has since been deleted or made private.',
+  },
+  notFound: {
+    title: 'This issue is not here',
+    message: 'It may belong to another of your circles.',
+  },
+  quiz: {
+    title: 'The quiz',
+    progress: 'Question %{number} of %{total}',
+    right: 'That’s right!',
+    wrong: 'Not quite. The answer is %{answer}.',
+    rightOption: 'right answer',
+    wrongOption: 'your answer, wrong',
+    score: '%{score} out of %{total}',
+    perfectScore: 'You know your people well.',
+    partialScore: 'Now you have something to talk about.',
+  },
+  errors: {
+    quiz_question_withdrawn: 'This question is out of date, so we have removed it.',
+  },
+};

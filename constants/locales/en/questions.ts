@@ -1,1 +1,40 @@
-export const questions = {};
+export const questions = {
+  title: 'Ask in time',
+  forYou: 'A question for you',
+  intro: 'Some stories only one person can tell. Ask, listen and write it down.',
+  whomToAsk: 'Whom to ask',
+  you: 'you',
+  moreQuestions: 'More questions',
+  turnIntoStory: 'Turn into story',
+  share: 'Send this question',
+  shareMessage: 'I would love to hear your story: %{question}',
+  skipped: 'Question skipped',
+  answeredCount: { one: '%{count} answer saved', other: '%{count} answers saved' },
+  restoreSkipped: {
+    one: 'Bring back %{count} skipped question',
+    other: 'Bring back %{count} skipped questions',
+  },
+  topics: {
+    all: 'All',
+    childhood: 'Childhood',
+    roots: 'Roots',
+    home: 'Home and travel',
+    youth: 'Youth',
+    love: 'Love and friendship',
+    work: 'Work',
+    traditions: 'Traditions',
+    history: 'The old days',
+    wisdom: 'Looking back',
+  },
+  noElders: {
+    title: 'Whose stories would you hate to lose?',
+    message:
+      'Add someone aged 70 or more, with their year of birth, and we will suggest what to ask.',
+    action: 'Add a person',
+  },
+  noQuestions: {
+    title: 'No questions left here',
+    message: 'The best one may be your own. Ask it, and write down the answer.',
+    action: 'Write a story',
+  },
+};

@@ -1,0 +1,1 @@
+export { NewsletterArchiveScreen as default } from '@/components/newsletters/NewsletterArchiveScreen';
