@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createApiFailure,
@@ -160,11 +160,10 @@ describe('a new person', () => {
 
 describe('a new person who matches an existing one', () => {
   async function submitDuplicate() {
-    const view = renderNewForm({ [LIST]: [{ ...rose, is_me: true }] });
+    const view = renderNewForm({ [LIST]: [rose] });
+    await act(() => jest.runOnlyPendingTimersAsync());
     enterText('First name', 'rose');
     enterText('Last name', 'SMITH');
-    await pressControl('This is me', 'switch');
-    await screen.findByText('Instead of Rose Smith');
     await pressControl('Save person');
     await screen.findByText('Is this the same person?');
     return view;

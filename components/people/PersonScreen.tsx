@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PersonDatesSection } from '@/components/dates/PersonDatesSection';
 import {
   ActionTile,
   Button,
@@ -72,6 +73,7 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
       <LifeDates person={person} onEdit={editPerson} />
       <QuickActions personId={person.id} />
       {person.phone ? <PhoneActions phone={person.phone} /> : null}
+      <PersonDatesSection personId={person.id} />
       <PersonMenu sheet={menuSheet} person={person} guardEdit={guardEdit} onEdit={editPerson} />
       <Sheet
         sheet={refusalSheet}

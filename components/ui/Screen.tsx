@@ -39,7 +39,7 @@ export function Screen({
           contentContainerStyle={{
             flexGrow: 1,
             gap: 12,
-            paddingTop: isHeaderOverlaid ? 32 : 6,
+            paddingTop: isHeaderOverlaid ? 32 : 4,
             paddingHorizontal: SCREEN_GUTTER,
             paddingBottom: floatingButton ? 88 : insets.bottom + 24,
           }}

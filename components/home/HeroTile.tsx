@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getOccurrenceAppearance } from '@/components/dates/dateKinds';
+import { openOccurrence } from '@/components/dates/OccurrenceRow';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { Card, Icon, IconCircle, Text } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+import type { Occurrence } from '@/lib/queries/occurrences';
+import { usePeople } from '@/lib/queries/people';
+import { useToday } from '@/lib/useToday';
+import { formatRelativeDay, getDaysBetween } from '@/utils/calendarDate';
+import { joinDetails, joinLabelParts } from '@/utils/text';
+
+const AVATAR_SIZE = 64;
+
+/** A birthday opens its person, whose page has Call and Message. */
+export function HeroTile({ occurrence }: { occurrence: Occurrence }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: people } = usePeople();
+  const { icon, tint } = getOccurrenceAppearance(occurrence);
+  const { kind, person_id, kinship_label, label, detail, date } = occurrence;
+  const person = kind === 'birthday' ? people?.find(({ id }) => id === person_id) : undefined;
+  const relative = kinship_label && t('people.person.yourRelative', { label: kinship_label });
+  const eyebrow = joinDetails([
+    formatRelativeDay(getDaysBetween(today, date), t),
+    (person && relative) || detail,
+  ]);
+
+  return (
+    <Card
+      tint={tint}
+      aria-label={joinLabelParts([eyebrow, label])}
+      onPress={() => (person ? router.push(`/person/${person.id}`) : openOccurrence(occurrence))}
+      className="flex-row items-center gap-3.5"
+    >
+      {person ? (
+        <PersonAvatar person={person} size={AVATAR_SIZE} tint="surface" />
+      ) : (
+        <IconCircle name={icon} size={AVATAR_SIZE} tint="surface" />
+      )}
+      <View className="flex-1 gap-1">
+        <Text variant="label">{eyebrow}</Text>
+        <Text variant="section" numberOfLines={3}>
+          {label}
+        </Text>
+      </View>
+      <Icon name={person ? icon : 'chevron-forward'} size={person ? 26 : 18} />
+    </Card>
+  );
+}
