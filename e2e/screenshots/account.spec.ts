@@ -19,7 +19,7 @@ test('sign-in and profile setup', async ({ page, server, t, capture }) => {
   await capture('profile-setup');
 
   await page.getByRole('button', { name: t('settings.profile.timeZoneLabel') }).click();
-  await expect(page.getByRole('textbox', { name: t('ui.search') })).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeVisible();
   await capture('profile-time-zones');
 });
 
