@@ -1,26 +1,20 @@
 """The second half of an import: one transaction with a fixed number of bulk statements."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
-from rowan.domain.date_value import DateValue
-from rowan.domain.enums import DateKind
 from rowan.domain.imports.matching import find_matches, get_default_person_ids
 from rowan.domain.imports.plan import CircleSnapshot, ImportPlan, build_import_plan
-from rowan.domain.imports.records import PERSON_FIELD_NAMES, ParsedImport, PersonFields
-from rowan.domain.limits import MAX_NAME_LENGTH
+from rowan.domain.imports.records import ParsedImport
 from rowan.errors import ConflictError, InvalidFieldError
-from rowan.models.base import Base
-from rowan.models.date_event import DateEvent
 from rowan.models.imports import PersonSource
 from rowan.models.person import Person
-from rowan.models.relation import Relation
 from rowan.schemas.imports import ImportDecision, ImportResult
-from rowan.services.birthdays import build_fixed_rule, sync_people_events
+from rowan.services.birthdays import sync_people_events
+from rowan.services.imports.bulk_insert import insert_people, insert_relations, insert_rows
 from rowan.services.imports.preview import build_count_values
 from rowan.services.imports.snapshot import load_circle_snapshot
 from rowan.services.imports.storage import (
@@ -31,9 +25,6 @@ from rowan.services.imports.storage import (
     parsed_import_adapter,
 )
 from rowan.services.people import require_people_capacity
-from rowan.services.records import build_record_values
-
-Row = dict[str, Any]
 
 
 def commit_import(
@@ -53,11 +44,11 @@ def commit_import(
         session, viewer, added_count=len(plan.new_people) + len(plan.placeholder_ids)
     )
 
-    _insert_people(session, viewer, plan)
+    insert_people(session, viewer, plan)
     changes = ImportChanges(
         committed_at=viewer.now,
         person_ids={*plan.new_people, *plan.placeholder_ids},
-        relation_ids=_insert_relations(session, viewer, plan, circle),
+        relation_ids=insert_relations(session, viewer, plan, circle),
         filled_fields=_fill_missing_values(session, viewer, plan),
         linked_source_keys=_insert_sources(session, parsed, plan, circle),
     )
@@ -92,58 +83,6 @@ def _resolve_matches(
     return person_ids
 
 
-def _insert_rows(session: Session, model: type[Base], rows: list[Row]) -> None:
-    if rows:
-        # Without render_nulls, each combination of null columns is a statement of its own.
-        session.execute(insert(model).execution_options(render_nulls=True), rows)
-
-
-def _insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
-    people = plan.new_people | dict.fromkeys(plan.placeholder_ids, PersonFields())
-    rows: list[Row] = [
-        build_record_values(viewer, person_id)
-        | {name: getattr(fields, name) for name in PERSON_FIELD_NAMES}
-        | {
-            "first_name": fields.first_name or "",
-            "is_placeholder": person_id not in plan.new_people,
-        }
-        for person_id, fields in people.items()
-    ]
-    _insert_rows(session, Person, rows)
-    people_with_birthdays = [Person(**row) for row in rows if row["birth"] and row["birth"].day]
-    sync_people_events(session, people_with_birthdays, viewer.now)
-
-
-def _insert_relations(
-    session: Session, viewer: Viewer, plan: ImportPlan, circle: CircleSnapshot
-) -> set[UUID]:
-    rows = {link: build_record_values(viewer) | link._asdict() for link in plan.links}
-    _insert_rows(session, Relation, list(rows.values()))
-
-    people = {**circle.people, **plan.new_people}
-    anniversary_rows = [
-        _build_anniversary_row(
-            viewer, rows[link]["id"], wedding, [people[link.from_person], people[link.to_person]]
-        )
-        for link, wedding in plan.weddings.items()
-    ]
-    _insert_rows(session, DateEvent, anniversary_rows)
-    return {row["id"] for row in rows.values()}
-
-
-def _build_anniversary_row(
-    viewer: Viewer, relation_id: UUID, wedding: DateValue, couple: list[PersonFields]
-) -> Row:
-    names = [person.first_name or person.last_name or "?" for person in couple]
-    return build_record_values(viewer) | {
-        "relation_id": relation_id,
-        "kind": DateKind.ANNIVERSARY,
-        "title": " & ".join(names)[:MAX_NAME_LENGTH],
-        "rule": build_fixed_rule(wedding),
-        "base_year": wedding.year,
-    }
-
-
 def _fill_missing_values(
     session: Session, viewer: Viewer, plan: ImportPlan
 ) -> dict[UUID, FilledFields]:
@@ -169,5 +108,5 @@ def _insert_sources(
         if circle.person_ids_by_source_key.get(record.source_key) != person_id
     ]
     rows = [{"person_id": person_id, "source_key": key} for person_id, key in sources]
-    _insert_rows(session, PersonSource, rows)
+    insert_rows(session, PersonSource, rows)
     return {person_id: key for person_id, key in sources if person_id in circle.people}
