@@ -8,7 +8,7 @@ export const questions: RussianCatalog<typeof english> = {
   whomToAsk: 'Кого расспросить',
   you: 'вы',
   moreQuestions: 'Другие вопросы',
-  turnIntoStory: 'Записать ответ',
+  turnIntoStory: 'Записать',
   share: 'Отправить вопрос',
   shareMessage: 'Очень хочется послушать ваш рассказ. %{question}',
   skipped: 'Вопрос пропущен',

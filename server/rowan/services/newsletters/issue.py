@@ -26,7 +26,7 @@ from rowan.translation import get_babel_locale
 # Mail clients truncate long messages, Gmail from 102 kB.
 MAX_LISTED_BIRTHDAYS = 30
 MAX_LISTED_STORIES = 12
-EXCERPT_LENGTH = 200
+EXCERPT_LENGTH = 150
 
 # The row rules alone would show a private story to its own readers.
 IS_CIRCLE_STORY = Story.visibility == StoryVisibility.CIRCLE

@@ -7,7 +7,7 @@
 <h1 style="margin:6px 0 10px;font:600 34px/40px {{ ui.serif }};font-variant-numeric:lining-nums">{{ title }}</h1>
 <div style="font-size:14px;line-height:21px;color:#5C635C">
 {% for item in contents %}
-<span style="white-space:nowrap">{{ item }}{{ " ·" if not loop.last else "" }}</span>
+<span style="white-space:nowrap">{{ item }}{{ "," if not loop.last else "" }}</span>
 {% endfor %}
 </div>
 </div>
@@ -55,4 +55,6 @@
 </div>
 {% endblock %}
 
-{% block footer %}{{ t("newsletter.footer", circle=circle_name) }}{% endblock %}
+{% block footer %}
+{{ t("newsletter.footer", circle=circle_name) }}
+{% endblock %}
