@@ -24,12 +24,12 @@ it('prefers the circle’s next occurrence to an earlier public holiday as the h
   expect(buildHomeAgenda(items, TODAY).heroes).toEqual([items[1]]);
 });
 
-it('selects tiles of different kinds after the hero', () => {
+it('selects tiles of two kinds that the hero does not have', () => {
   const items = [
     createItem('2027-01-12'),
     createItem('2027-01-13'),
-    createItem('2027-01-14'),
+    createItem('2027-01-14', 'event'),
     createItem('2027-01-15', 'anniversary'),
   ];
-  expect(buildHomeAgenda(items, TODAY).tiles).toEqual([items[1], items[3]]);
+  expect(buildHomeAgenda(items, TODAY).tiles).toEqual([items[2], items[3]]);
 });

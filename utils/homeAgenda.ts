@@ -12,7 +12,7 @@ type AgendaItem = { date: CalendarDate; kind: string; event_id: string | null };
 export type HomeAgenda<Item> = {
   /** Today's occurrences, or else the circle's next one. */
   heroes: Item[];
-  /** The next occurrence of two different kinds, or none. */
+  /** The next occurrence of two kinds other than the heroes', or none. */
   tiles: Item[];
   /** The next 30 days, without today's heroes. */
   rows: Item[];
@@ -44,7 +44,7 @@ export function buildHomeAgenda<Item extends AgendaItem>(
   const todayHeroes = circleItems.filter(({ date }) => date === today).slice(0, MAX_HERO_COUNT);
   const heroes = todayHeroes.length > 0 ? todayHeroes : circleItems.slice(0, 1);
   const rows = items.filter((item) => !todayHeroes.includes(item));
-  const tileCandidates = rows.filter((item) => !heroes.includes(item));
+  const tileCandidates = rows.filter((item) => heroes.every(({ kind }) => kind !== item.kind));
   return {
     heroes,
     tiles: rows.length < MIN_ROW_COUNT_FOR_TILES ? [] : selectTiles(tileCandidates),

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getOccurrenceAppearance } from '@/components/dates/dateKinds';
 import { openOccurrence } from '@/components/dates/OccurrenceRow';
@@ -13,13 +13,16 @@ import { useToday } from '@/lib/useToday';
 import { formatRelativeDay, getDaysBetween } from '@/utils/calendarDate';
 import { joinDetails, joinLabelParts } from '@/utils/text';
 
-const AVATAR_SIZE = 64;
+/** Below this screen width the text needs the room of the trailing icon. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 /** A birthday opens its person, whose page has Call and Message. */
 export function HeroTile({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { data: people } = usePeople();
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const avatarSize = isWide ? 64 : 48;
   const { icon, tint } = getOccurrenceAppearance(occurrence);
   const { kind, person_id, kinship_label, label, detail, date } = occurrence;
   const person = kind === 'birthday' ? people?.find(({ id }) => id === person_id) : undefined;
@@ -37,9 +40,9 @@ export function HeroTile({ occurrence }: { occurrence: Occurrence }): ReactEleme
       className="flex-row items-center gap-3.5"
     >
       {person ? (
-        <PersonAvatar person={person} size={AVATAR_SIZE} tint="surface" />
+        <PersonAvatar person={person} size={avatarSize} tint="surface" />
       ) : (
-        <IconCircle name={icon} size={AVATAR_SIZE} tint="surface" />
+        <IconCircle name={icon} size={avatarSize} tint="surface" />
       )}
       <View className="flex-1 gap-1">
         <Text variant="label">{eyebrow}</Text>
@@ -47,7 +50,7 @@ export function HeroTile({ occurrence }: { occurrence: Occurrence }): ReactEleme
           {label}
         </Text>
       </View>
-      <Icon name={person ? icon : 'chevron-forward'} size={person ? 26 : 18} />
+      {isWide && <Icon name={person ? icon : 'chevron-forward'} size={person ? 26 : 18} />}
     </Card>
   );
 }

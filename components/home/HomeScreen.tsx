@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CircleHeader } from '@/components/circles/CircleHeader';
 import { FirstSteps } from '@/components/people/FirstSteps';
+import { AskInTimeCard } from '@/components/questions/AskInTimeCard';
 import {
   EmptyState,
   FloatingButton,
@@ -85,6 +86,7 @@ export function HomeScreen(): ReactElement {
           {(occurrences) => <Agenda occurrences={occurrences} />}
         </QueryState>
       )}
+      <AskInTimeCard />
       <AddSheet sheet={addSheet} />
     </Screen>
   );

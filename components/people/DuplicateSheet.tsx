@@ -11,6 +11,8 @@ import { PersonRow } from './PersonRow';
 type DuplicateSheetProps = {
   sheet: SheetController;
   person: Person;
+  /** Replaces the label of the button that calls `onOpenExisting`. */
+  existingLabel?: string;
   onOpenExisting: () => void;
   onAddAnyway: () => void;
 };
@@ -18,6 +20,7 @@ type DuplicateSheetProps = {
 export function DuplicateSheet({
   sheet,
   person,
+  existingLabel,
   onOpenExisting,
   onAddAnyway,
 }: DuplicateSheetProps): ReactElement {
@@ -35,7 +38,10 @@ export function DuplicateSheet({
           subtitle={capitalize(joinDetails([person.kinship_label, birth]))}
         />
       </ListCard>
-      <Button label={t('people.duplicate.open')} onPress={() => sheet.closeThen(onOpenExisting)} />
+      <Button
+        label={existingLabel ?? t('people.duplicate.open')}
+        onPress={() => sheet.closeThen(onOpenExisting)}
+      />
       <Button
         variant="secondary"
         label={t('people.duplicate.add')}

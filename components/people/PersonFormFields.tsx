@@ -1,28 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import {
-  FormChoiceChips,
-  FormDateValueField,
-  FormSwitchRow,
-  FormTextField,
-  ListCard,
-  Text,
-} from '@/components/ui';
+import { FormDateValueField, FormSwitchRow, FormTextField, ListCard, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { usePeople, type PersonInput } from '@/lib/queries/people';
 import { getPersonName } from '@/utils/personName';
 
-import { genderChoices, type PersonFormValues } from './personFormSchema';
-
-// Autofill would offer the user's own name and number for someone else.
-const NAME_INPUT_PROPS = {
-  autoCapitalize: 'words',
-  autoComplete: 'off',
-  autoCorrect: false,
-  returnKeyType: 'next',
-  submitBehavior: 'submit',
-} as const;
+import { NAME_INPUT_PROPS, PersonBasicFields } from './PersonBasicFields';
+import type { PersonFormValues } from './personFormSchema';
 
 type PersonFormFieldsProps = {
   form: UseFormReturn<PersonFormValues, unknown, PersonInput>;
@@ -39,32 +24,7 @@ export function PersonFormFields({ form, personId }: PersonFormFieldsProps): Rea
 
   return (
     <>
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={control}
-        name="first_name"
-        label={t('people.form.firstName')}
-        autoFocus={!personId}
-        onSubmitEditing={() => setFocus('last_name')}
-      />
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={control}
-        name="last_name"
-        label={t('people.form.lastName')}
-        onSubmitEditing={() => setFocus('birth')}
-      />
-      <FormDateValueField control={control} name="birth" label={t('people.form.birth')} />
-      <FormChoiceChips
-        control={control}
-        name="gender"
-        label={t('people.form.gender')}
-        hint={t('people.form.genderHint')}
-        options={genderChoices.map((value) => ({
-          value,
-          label: t(`people.form.genders.${value}`),
-        }))}
-      />
+      <PersonBasicFields form={form} autoFocus={!personId} />
       <ListCard>
         <FormSwitchRow
           control={control}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { ScreenTitle, Text } from '@/components/ui';
 import { useTranslation, type Translate } from '@/lib/i18n';
 import type { Person } from '@/lib/queries/people';
 import { getPersonFullName } from '@/utils/personName';
@@ -29,9 +29,7 @@ export function PersonHeader({ person }: { person: Person }): ReactElement {
       <View className="rounded-full border-2 border-border p-1">
         <PersonAvatar person={person} size={102} />
       </View>
-      <Text variant="title" role="heading" className="mt-2 max-w-full text-center">
-        {getPersonFullName(person)}
-      </Text>
+      <ScreenTitle className="mt-2 max-w-full text-center">{getPersonFullName(person)}</ScreenTitle>
       {subtitle ? <Text className="max-w-full text-center text-text-muted">{subtitle}</Text> : null}
     </View>
   );

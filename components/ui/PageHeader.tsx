@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ScreenTitle } from './ScreenTitle';
 import { Text } from './Text';
 
 export type PageHeaderProps = {
@@ -18,9 +19,9 @@ export function PageHeader({ eyebrow, title, subtitle, action }: PageHeaderProps
       {eyebrow}
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="title" role="heading" numberOfLines={2}>
+          <ScreenTitle buttonCount={action ? 1 : 0} numberOfLines={2}>
             {title}
-          </Text>
+          </ScreenTitle>
           {subtitle ? <Text className="text-text-muted">{subtitle}</Text> : null}
         </View>
         {action}

@@ -1,14 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { goBack } from '@/lib/goBack';
 import { useTranslation } from '@/lib/i18n';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-
-/** Points of screen width that one character of a full-size title needs, buttons included. */
-const WIDTH_PER_TITLE_CHARACTER = 26;
+import { ScreenTitle } from './ScreenTitle';
 
 type ScreenHeaderProps = {
   title?: string;
@@ -25,8 +22,7 @@ export function ScreenHeader({
   action,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const isTitleLong = title.length * WIDTH_PER_TITLE_CHARACTER > width;
+  const buttonCount = [navigation !== 'none', action].filter(Boolean).length;
   return (
     <View pointerEvents="box-none" className="flex-row items-center gap-3.5 pt-2">
       {navigation !== 'none' && (
@@ -38,9 +34,9 @@ export function ScreenHeader({
       )}
       <View pointerEvents="box-none" className="flex-1">
         {title ? (
-          <Text variant={isTitleLong ? 'headline' : 'title'} role="heading" numberOfLines={2}>
+          <ScreenTitle buttonCount={buttonCount} numberOfLines={2}>
             {title}
-          </Text>
+          </ScreenTitle>
         ) : null}
       </View>
       {action}

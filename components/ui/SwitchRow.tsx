@@ -16,12 +16,17 @@ function SwitchTrack({ isOn }: { isOn: boolean }): ReactElement {
   return (
     <View
       className={mergeClassNames(
-        'w-[50px] items-start rounded-full p-[3px]',
-        isOn ? 'bg-primary' : 'bg-control',
+        'w-[50px] items-start rounded-full border-2 p-0.5',
+        isOn ? 'border-primary bg-primary' : 'border-control bg-surface',
       )}
     >
       <Animated.View style={thumbStyle}>
-        <View className="h-6 w-6 rounded-full bg-white" />
+        <View
+          className={mergeClassNames(
+            'h-[22px] w-[22px] rounded-full',
+            isOn ? 'bg-on-primary' : 'bg-control',
+          )}
+        />
       </Animated.View>
     </View>
   );

@@ -36,7 +36,7 @@ export function ActionTile({ title, icon, tint, onPress }: ActionTileProps): Rea
       tint={tint}
       onPress={onPress}
       aria-label={title}
-      className="min-h-[72px] flex-1 items-center justify-center gap-0.5 px-1.5 py-3"
+      className="min-h-[72px] flex-1 items-center gap-0.5 px-1.5 py-3"
     >
       <Icon name={icon} size={24} />
       <Text variant="strong" maxFontSizeMultiplier={1.3} className="text-center text-sm">

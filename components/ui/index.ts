@@ -36,6 +36,7 @@ export { QueryState } from './QueryState';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { ScreenList } from './ScreenList';
+export { ScreenTitle } from './ScreenTitle';
 export { SearchField } from './SearchField';
 export { Section, SectionHeader } from './SectionHeader';
 export { SelectField } from './SelectField';

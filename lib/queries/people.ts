@@ -72,7 +72,7 @@ export function usePerson(personId: string): UseQueryResult<Person> {
 }
 
 /** Returns a function that shows a saved person in the list before it is fetched again. */
-function useCachePerson(): (person: Person) => void {
+export function useCachePerson(): (person: Person) => void {
   const { id: circleId } = useActiveCircle();
   const { locale } = useTranslation();
   const queryClient = useQueryClient();

@@ -12,6 +12,8 @@ type VersionedRecord = { id: string; version: number };
 type RecordSaveOptions<Input, Saved> = {
   /** The record being edited. Without it, `save` creates one. */
   record?: VersionedRecord;
+  /** The ID of a create that an earlier session may have sent. */
+  resumedId?: string;
   create: (body: Input & { id: string }) => Promise<Saved>;
   update: (id: string, body: Input & { version: number }) => Promise<Saved>;
   fetchLatest: (id: string) => Promise<Saved>;
@@ -48,13 +50,14 @@ export type RecordSave<Input, Saved> = {
 /** Saves one form's record: an idempotent create, or an update of the version that the form read. */
 export function useRecordSave<Input extends object, Saved extends VersionedRecord>({
   record,
+  resumedId,
   create,
   update,
   fetchLatest,
   invalidates,
   onRecord,
 }: RecordSaveOptions<Input, Saved>): RecordSave<Input, Saved> {
-  const [recordId] = useState(() => record?.id ?? randomUUID());
+  const [recordId] = useState(() => record?.id ?? resumedId ?? randomUUID());
   // Not read from `record` on each render: a background refetch would hide a conflict.
   const [baseVersion, setBaseVersion] = useState(record?.version);
   const [attemptedInputs] = useState(() => new Set<string>());
@@ -64,7 +67,7 @@ export function useRecordSave<Input extends object, Saved extends VersionedRecor
     attemptedInputs.add(JSON.stringify(input));
     const created = await create({ ...input, id: recordId });
     // The server may have stored an earlier attempt whose response was lost, and replayed it.
-    const mayBeOutdated = attemptedInputs.size > 1;
+    const mayBeOutdated = resumedId !== undefined || attemptedInputs.size > 1;
     return mayBeOutdated ? update(recordId, { ...input, version: created.version }) : created;
   }
 

@@ -18,7 +18,7 @@ export const home = {
     person: 'A person',
     date: 'A date',
     story: 'A story',
-    contactsHint: 'Names and birthdays from your phone',
+    contactsHint: 'Birthdays from your phone',
     file: 'Import a file',
     fileHint: 'A family tree or a spreadsheet',
     inviteHint: 'Share a link to this circle',
