@@ -1,22 +1,45 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { ListCard, SwitchRow } from '@/components/ui';
+import { PhoneRow } from '@/components/reminders/PhoneRow';
+import { SubscriptionRow } from '@/components/reminders/SubscriptionRow';
+import { TelegramRow } from '@/components/reminders/TelegramRow';
+import { TestReminderButton } from '@/components/reminders/TestReminderButton';
+import { ListCard } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { useCurrentUser, useUpdateProfile } from '@/lib/queries/me';
+import { useCurrentUser } from '@/lib/queries/me';
 
-export function ReminderChannels(): ReactElement {
+type ReminderChannelsProps = {
+  /** `setup` omits the newsletter and the test reminder, which a new user has no use for yet. */
+  variant?: 'settings' | 'setup';
+};
+
+export function ReminderChannels({ variant = 'settings' }: ReminderChannelsProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const updateProfile = useUpdateProfile();
   return (
-    <ListCard>
-      <SwitchRow
-        title={t('settings.emailChannel')}
-        icon="mail-outline"
-        tint="birthday"
-        value={user.email_on}
-        onChange={(isOn) => updateProfile.mutate({ email_on: isOn })}
-      />
-    </ListCard>
+    <View className="gap-1">
+      <ListCard>
+        <SubscriptionRow
+          field="email_on"
+          title={t('reminders.email.title')}
+          subtitle={t('reminders.email.subtitle')}
+          icon="mail-outline"
+          tint="birthday"
+        />
+        {user.is_telegram_available && <TelegramRow />}
+        <PhoneRow />
+        {variant === 'settings' && (
+          <SubscriptionRow
+            field="newsletter_on"
+            title={t('reminders.newsletter.title')}
+            subtitle={t('reminders.newsletter.subtitle')}
+            icon="newspaper-outline"
+            tint="event"
+          />
+        )}
+      </ListCard>
+      {variant === 'settings' && <TestReminderButton />}
+    </View>
   );
 }

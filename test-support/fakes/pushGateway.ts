@@ -1,5 +1,5 @@
-import type { PushGateway } from '@/services/device/pushGateway';
+import { FakePushGateway } from '@/dev/app/standIns/pushGateway';
 
-export function createFakePushGateway(): PushGateway {
-  return {};
+export function createFakePushGateway(): FakePushGateway {
+  return new FakePushGateway();
 }

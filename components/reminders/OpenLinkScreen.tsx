@@ -1,0 +1,47 @@
+import type { Href } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+
+import { ErrorState, NotFoundState, Screen, SkeletonList } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+import { useCircles } from '@/lib/queries/circles';
+import { useOpenCircle } from '@/lib/session/useOpenCircle';
+
+/** The router would hand anything else, such as a web address, to another app. */
+const APP_PATH_PATTERN = /^(\/[\w-]+)+$/;
+
+type OpenLinkScreenProps = { circleId?: string; path?: string };
+
+/** Activates the circle that an e-mail or a notification refers to, and opens `path` in it. */
+export function OpenLinkScreen({ circleId, path = '/' }: OpenLinkScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const circles = useCircles();
+  const openCircle = useOpenCircle();
+  const memberCircleId = circles.data?.find(({ id }) => id === circleId)?.id;
+
+  const openLink = useEffectEvent((id: string) =>
+    openCircle(id, APP_PATH_PATTERN.test(path) ? (path as Href) : '/'),
+  );
+
+  useEffect(() => {
+    if (memberCircleId) {
+      openLink(memberCircleId);
+    }
+  }, [memberCircleId]);
+
+  function renderContent(): ReactElement {
+    if (memberCircleId || circles.isPending || circles.isFetching) {
+      return <SkeletonList />;
+    }
+    if (circles.error) {
+      return <ErrorState error={circles.error} onRetry={() => void circles.refetch()} />;
+    }
+    return (
+      <NotFoundState
+        title={t('reminders.circleNotFound.title')}
+        message={t('reminders.circleNotFound.message')}
+      />
+    );
+  }
+
+  return <Screen>{renderContent()}</Screen>;
+}
