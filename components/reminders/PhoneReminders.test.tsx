@@ -55,7 +55,7 @@ it('replaces the schedule after a write', async () => {
   const { api, getTitles } = await renderWithPhoneOn();
   api.setRoutes({ [SCHEDULE_ROUTE]: [leoReminder] });
 
-  fireEvent.press(screen.getByRole('switch', { name: /^By e-mail/ }));
+  fireEvent.press(screen.getByRole('switch', { name: /^By e-mail,/ }));
 
   await waitFor(() => expect(getTitles()).toEqual(['Leo turns 7 today']));
 });

@@ -19,7 +19,7 @@ function pressButton(name: string) {
 
 describe('e-mail switches', () => {
   it.each([
-    [/^By e-mail/, { email_on: false }],
+    [/^By e-mail,/, { email_on: false }],
     [/^Monthly newsletter/, { newsletter_on: false }],
   ])('saves only the field of %s', async (name, expectedBody) => {
     const { api } = renderScreen(<ReminderChannels />, {
@@ -35,10 +35,10 @@ describe('e-mail switches', () => {
   it('moves the switch back when saving fails offline', async () => {
     renderScreen(<ReminderChannels />, { api: { 'PATCH /me': offlineFailure } });
 
-    pressSwitch(/^By e-mail/);
+    pressSwitch(/^By e-mail,/);
 
     expect(await screen.findByText(/offline/)).toBeOnTheScreen();
-    await waitFor(() => expect(screen.getByRole('switch', { name: /^By e-mail/ })).toBeChecked());
+    await waitFor(() => expect(screen.getByRole('switch', { name: /^By e-mail,/ })).toBeChecked());
   });
 });
 
