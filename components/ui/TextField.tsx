@@ -64,13 +64,13 @@ export function TextField({
             onBlur?.(event);
           }}
           className={mergeClassNames(
-            'min-h-[52px] min-w-0 flex-1 px-5 py-2 font-body text-[16px] text-text',
+            'min-h-[52px] min-w-0 flex-1 px-5 py-2 font-body text-[16px]',
             inputProps.multiline && 'min-h-[160px] py-4 leading-[24px]',
             Boolean(leading) && 'pl-2.5',
             Boolean(trailing) && 'pr-0',
             inputClassName,
           )}
-          style={[NO_OUTLINE, style]}
+          style={[NO_OUTLINE, { color: palette.text }, style]}
           {...inputProps}
         />
         {trailing ? <View className="pr-1">{trailing}</View> : null}
