@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
+import type { ServerOptions } from './e2e/support/apiServer';
 import { findChromium } from './e2e/support/chromium';
-import type { TestOptions, WorkerOptions } from './e2e/support/fixtures';
+import type { TestOptions } from './e2e/support/fixtures';
 import { DEFAULT_VIEWPORT } from './e2e/support/screenshots';
 
-export default defineConfig<TestOptions, WorkerOptions>({
+export default defineConfig<TestOptions, ServerOptions>({
   globalSetup: './e2e/support/exportPreview.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

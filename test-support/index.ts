@@ -5,5 +5,5 @@ export {
   type FakeRequest,
   type FakeRoutes,
 } from './fakeApi';
-export { renderScreen } from './renderScreen';
+export { renderRoutes, renderScreen } from './renderScreen';
 export { testCircle, testUser } from './session';

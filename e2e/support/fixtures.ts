@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import type { Locale, Translate } from '@/constants/locales';
 import { translators } from '@/lib/i18n/translators';
 
-import { startApiServer, type ApiServer } from './apiServer';
+import { startApiServer, type ApiServer, type ServerOptions } from './apiServer';
 import { startPreviewServer } from './previewServer';
 import { captureScreenshots, type CaptureOptions } from './screenshots';
 import { createEmailAddress, createSession, type TestUser } from './users';
@@ -12,7 +12,6 @@ const DEMO_EMAILS = { en: 'anna@example.com', ru: 'olga@example.com' };
 const DISPLAY_NAMES = { en: 'Anna Smith', ru: 'Ольга Орлова' };
 
 export type TestOptions = { appLocale: Locale };
-export type WorkerOptions = { hasDemoData: boolean };
 
 type OpenAppOptions = { user: TestUser; circleId?: string; path?: string };
 
@@ -29,13 +28,14 @@ type TestFixtures = {
 
 type WorkerFixtures = { server: ApiServer; previewUrl: string };
 
-export const test = baseTest.extend<TestOptions & TestFixtures, WorkerOptions & WorkerFixtures>({
+export const test = baseTest.extend<TestOptions & TestFixtures, ServerOptions & WorkerFixtures>({
   appLocale: ['en', { option: true }],
   hasDemoData: [false, { option: true, scope: 'worker' }],
+  serverEntry: ['dev', { option: true, scope: 'worker' }],
 
   server: [
-    async ({ hasDemoData }, provide) => {
-      const server = await startApiServer(hasDemoData);
+    async ({ hasDemoData, serverEntry }, provide) => {
+      const server = await startApiServer({ hasDemoData, serverEntry });
       await provide(server);
       await server.stop();
     },

@@ -1,0 +1,27 @@
+import { createTimeZoneOptions } from './timeZoneOptions';
+
+const kolkata = {
+  id: 'Asia/Kolkata',
+  city: 'Kolkata',
+  country_name: 'India',
+  utc_offset_minutes: 330,
+};
+
+it.each([
+  [330, 'India · UTC+5:30'],
+  [-480, 'India · UTC−8'],
+  [0, 'India · UTC'],
+])('describes an offset of %i minutes', (offsetMinutes, expectedDescription) => {
+  const [option] = createTimeZoneOptions(
+    [{ ...kolkata, utc_offset_minutes: offsetMinutes }],
+    kolkata.id,
+  );
+
+  expect(option.description).toBe(expectedDescription);
+});
+
+it('adds the selected zone when the list lacks it', () => {
+  const options = createTimeZoneOptions([kolkata], 'Asia/Calcutta');
+
+  expect(options.map(({ label }) => label)).toEqual(['Calcutta', 'Kolkata']);
+});
