@@ -23,13 +23,13 @@ test('a cold start without a network shows the cached people', async ({ page }) 
   await page.reload();
 
   await expect(page.getByText('Rose Walker')).toBeVisible();
-  await expect(page.getByRole('status').filter({ hasText: /offline/ })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
 });
 
 test('an unchanged list is revalidated with a 304', async ({ page, context }) => {
   await page.clock.setSystemTime(Date.now() + 60_000);
   await context.setOffline(true);
-  await expect(page.getByRole('status').filter({ hasText: /offline/ })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
   const response = page.waitForResponse('**/people');
 
   await context.setOffline(false);
