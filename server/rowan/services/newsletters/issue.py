@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from babel.dates import format_date
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
 
 from rowan.domain.enums import DateKind, Locale, StoryVisibility
@@ -38,12 +38,13 @@ class IssueContent:
 
     newsletter: Newsletter
     birthdays: list[Occurrence]
-    stories: list[NewsletterStory]
+    listed_stories: list[NewsletterStory]
+    story_count: int
     quiz: Quiz
 
     @property
     def is_empty(self) -> bool:
-        return not (self.birthdays or self.stories or self.quiz.questions)
+        return not (self.birthdays or self.story_count or self.quiz.questions)
 
 
 def load_birthdays(
@@ -59,10 +60,15 @@ def load_birthdays(
 
 def load_issue_content(session: Session, newsletter: Newsletter, today: date) -> IssueContent:
     event_ids = [UUID(event_id) for event_id in newsletter.content["birthday_event_ids"]]
+    story_ids = [UUID(story_id) for story_id in newsletter.content["story_ids"]]
+    is_issue_story = and_(Story.id.in_(story_ids), IS_CIRCLE_STORY)
     return IssueContent(
         newsletter=newsletter,
         birthdays=load_birthdays(session, newsletter.first_day, DateEvent.id.in_(event_ids)),
-        stories=_load_stories(session, newsletter),
+        listed_stories=_load_listed_stories(session, is_issue_story),
+        story_count=session.execute(
+            select(func.count(Story.id)).where(is_issue_story)
+        ).scalar_one(),
         quiz=load_quiz(session, newsletter, today),
     )
 
@@ -88,20 +94,22 @@ def render_issue(
         month=content.newsletter.month,
         birthdays=birthdays,
         birthday_count=len(content.birthdays),
-        stories=content.stories[:MAX_LISTED_STORIES],
-        story_count=len(content.stories),
+        stories=content.listed_stories,
+        story_count=content.story_count,
         quiz=render_quiz(content.quiz, locale, chosen_options),
     )
 
 
-def _load_stories(session: Session, newsletter: Newsletter) -> list[NewsletterStory]:
-    story_ids = [UUID(story_id) for story_id in newsletter.content["story_ids"]]
+def _load_listed_stories(
+    session: Session, is_issue_story: ColumnElement[bool]
+) -> list[NewsletterStory]:
     opening = func.substr(Story.body, 1, 2 * EXCERPT_LENGTH).label("opening")
     rows = session.execute(
         select(Story.id, Story.title, opening, User.display_name)
         .outerjoin(User, User.id == Story.created_by)
-        .where(Story.id.in_(story_ids), IS_CIRCLE_STORY)
+        .where(is_issue_story)
         .order_by(Story.created_at.desc(), Story.id.desc())
+        .limit(MAX_LISTED_STORIES)
     )
     return [
         NewsletterStory(
