@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { PhoneReminders } from '@/components/reminders/PhoneReminders';
 import { QueryState, Screen, ToastHost } from '@/components/ui';
 import { fontAssets } from '@/constants/fonts';
 import { useMe } from '@/lib/queries/me';
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactElement | null {
   const access = useAccess();
   const me = useMe();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const hasProfile = access === 'circle' || access === 'account';
   const isReady = (areFontsLoaded || fontError !== null) && access !== 'loading';
 
   useEffect(() => {
@@ -57,7 +59,7 @@ export function RootNavigator(): ReactElement | null {
         <Stack.Protected guard={access === 'circle'}>
           <Stack.Screen name="(circle)" />
         </Stack.Protected>
-        <Stack.Protected guard={access === 'circle' || access === 'account'}>
+        <Stack.Protected guard={hasProfile}>
           <Stack.Screen name="(account)" />
         </Stack.Protected>
         <Stack.Protected guard={access === 'profileSetup'}>
@@ -67,6 +69,7 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      {hasProfile && <PhoneReminders />}
       <ToastHost />
     </ThemeProvider>
   );

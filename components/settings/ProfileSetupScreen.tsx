@@ -50,7 +50,7 @@ export function ProfileSetupScreen(): ReactElement {
       />
       <ProfileFields control={form.control} />
       <Field label={t('settings.profile.channelsLabel')}>
-        <ReminderChannels />
+        <ReminderChannels variant="setup" />
       </Field>
     </FormScreen>
   );

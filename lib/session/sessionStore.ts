@@ -67,4 +67,5 @@ export async function clearSession(deviceServices: DeviceServices): Promise<void
   await queryClient.resetQueries();
   clearEtagCache();
   deviceServices.sharing.deleteSharedFiles();
+  deviceServices.photoPicker.deleteAllPhotos();
 }

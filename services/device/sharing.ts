@@ -4,9 +4,18 @@ import { Share } from 'react-native';
 
 export type SharedFile = { name: string; mimeType: string; content: string | Uint8Array };
 
+export type SharedDownload = {
+  name: string;
+  mimeType: string;
+  url: string;
+  headers: Record<string, string>;
+};
+
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Streams a response to disk and shares it, for a file too large for memory. */
+  shareDownload(download: SharedDownload): Promise<void>;
   /** The receiving app may read a file after the share sheet closes, so files stay until this call. */
   deleteSharedFiles(): void;
 }
@@ -24,6 +33,16 @@ export const nativeSharing: Sharing = {
     const file = new File(getSharedDirectory(), name);
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareDownload({ name, mimeType, url, headers }) {
+    const directory = getSharedDirectory();
+    directory.create({ idempotent: true });
+    const file = await File.downloadFileAsync(url, new File(directory, name), {
+      headers,
+      idempotent: true,
+    });
     await shareAsync(file.uri, { mimeType });
   },
 

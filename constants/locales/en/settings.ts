@@ -2,7 +2,6 @@ export const settings = {
   account: 'Your account',
   circle: 'Your circle',
   reminders: 'Reminders',
-  emailChannel: 'By e-mail',
   language: 'Language',
   profile: {
     title: 'Your profile',

@@ -5,7 +5,6 @@ export const settings: RussianCatalog<typeof english> = {
   account: 'Ваш аккаунт',
   circle: 'Ваш круг',
   reminders: 'Напоминания',
-  emailChannel: 'По почте',
   language: 'Язык',
   profile: {
     title: 'Ваш профиль',

@@ -12,6 +12,15 @@ export const browserSharing: Sharing = {
     link.click();
   },
 
+  async shareDownload({ name, mimeType, url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) {
+      throw new Error(`GET ${url} returned status ${response.status}.`);
+    }
+    const content = new Uint8Array(await response.arrayBuffer());
+    await browserSharing.shareFile({ name, mimeType, content });
+  },
+
   // Downloads belong to the browser.
   deleteSharedFiles() {},
 };
