@@ -64,6 +64,11 @@ export class FamilyIndex<Relation extends TreeRelation = TreeRelation> {
     return relation?.twin_group ?? undefined;
   }
 
+  hasRelations(personId: string): boolean {
+    const adjacencyLists = [this.parentRelations, this.childRelations, this.partnerRelations];
+    return adjacencyLists.some((relations) => relations.has(personId));
+  }
+
   isPlaceholder(personId: string): boolean {
     return this.placeholderIds.has(personId);
   }

@@ -64,8 +64,8 @@ function isAncestorGroup(
       for (const { from_person } of index.getParentRelations(personId)) {
         const parentGroup = groups.get(from_person);
         if (parentGroup) {
- ancestorGroups.add(parentGroup);
-}
+          ancestorGroups.add(parentGroup);
+        }
       }
     }
   }

@@ -1,4 +1,67 @@
 import type { tree as english } from '../en/tree';
 import type { RussianCatalog } from '../types';
 
-export const tree: RussianCatalog<typeof english> = {};
+export const tree: RussianCatalog<typeof english> = {
+  title: 'Древо',
+  you: 'вы',
+  around: 'В центре — %{name}',
+  unknownParent: 'Родитель',
+  unknownParentAction: 'добавить',
+  unknownParentLabel: 'Родитель неизвестен. Добавить маму или папу',
+  cardHint: 'Открывает страницу человека',
+  expand: {
+    one: '%{name}: показать ещё %{count} родственника',
+    few: '%{name}: показать ещё %{count} родственников',
+    many: '%{name}: показать ещё %{count} родственников',
+  },
+  controls: {
+    search: 'Найти на древе',
+    recentre: 'Показать меня',
+    zoomIn: 'Приблизить',
+    zoomOut: 'Отдалить',
+    showList: 'Показать списком',
+    showTree: 'Показать древом',
+  },
+  menu: {
+    open: 'Действия: %{name}',
+    actions: 'Другие действия',
+    addRelative: 'Добавить родственника',
+    centre: 'Поставить в центр древа',
+    openPerson: 'Открыть страницу',
+  },
+  unlinked: {
+    button: { one: '%{count} вне древа', few: '%{count} вне древа', many: '%{count} вне древа' },
+    title: 'Пока не на этом древе',
+  },
+  legend: {
+    title: 'Как читать древо',
+    biological: 'Брак или родитель и ребёнок',
+    unmarried: 'Пара не в браке',
+    divorced: 'В разводе',
+    step: 'Отчим или мачеха',
+    adopted: 'Усыновление',
+    twin: 'Близнецы',
+    placeholder: 'Родитель пока неизвестен',
+    more: 'Есть ещё родные. Нажмите, чтобы увидеть.',
+    hint: 'Нажмите на человека, чтобы открыть его страницу. Удерживайте, чтобы добавить родственника или поставить человека в центр.',
+  },
+  generation: 'Поколение %{number}',
+  firstRelative: 'Кого добавим первым?',
+  me: {
+    title: 'Кто из них вы?',
+    message: 'Тогда Rowan будет называть всех так же, как вы: мама, тётя, внук.',
+    plainMessage: 'Тогда мы не станем напоминать вам о вашем же дне рождения.',
+    emptyTitle: 'Древо начинается с вас',
+    emptyMessage: 'Добавьте себя, а потом родителей, супругов и детей.',
+    addMyself: 'Добавить себя',
+    notListed: 'Меня нет в списке',
+    addAs: 'Добавить меня: %{name}',
+    lookAround: 'Просто посмотреть',
+  },
+  optional: {
+    title: 'Здесь можно и без древа',
+    message: 'Если в этом круге есть родственники, их можно связать — но это не обязательно.',
+    action: 'Связать родственников',
+    pickerTitle: 'У кого здесь есть родные?',
+  },
+};

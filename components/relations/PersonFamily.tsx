@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { PersonRow } from '@/components/people/PersonRow';
+import {
+  IconButton,
+  ListCard,
+  ListRow,
+  QueryState,
+  Section,
+  SkeletonList,
+  useSheet,
+} from '@/components/ui';
+import { useTranslation, type Translate } from '@/lib/i18n';
+import type { Person } from '@/lib/queries/people';
+import { useFamily, usePersonKinship, type Family } from '@/lib/queries/relations';
+import { useActiveCircle } from '@/lib/session/activeCircle';
+import { getPersonName } from '@/utils/personName';
+import { capitalize, joinDetails } from '@/utils/text';
+
+import { AnniversaryOffer } from './AnniversaryOffer';
+import { listFamilyMembers, type FamilyMember } from './familyMembers';
+import { KinshipChain } from './KinshipChain';
+import { RelationSheet } from './RelationSheet';
+import { openAddRelative } from './relativeRoles';
+
+/** "Her husband · your grandpa". `label` is what the member is to `person`. */
+function describeMember(person: Person, member: Person, label: string, t: Translate): string {
+  if (person.is_me) {
+    return capitalize(label);
+  }
+  const ownRole = t(`relations.family.theirs.${person.gender ?? 'unknown'}`, { label });
+  const viewerRole =
+    member.kinship_label &&
+    t(`relations.family.yours.${member.gender ?? 'unknown'}`, { label: member.kinship_label });
+  return capitalize(joinDetails([ownRole, member.is_me ? t('tree.you') : viewerRole]));
+}
+
+function FamilySection({ family, person }: { family: Family; person: Person }): ReactElement {
+  const { t } = useTranslation();
+  const { data: kinship } = usePersonKinship(person.id);
+  const sheet = useSheet();
+  const [editedId, setEditedId] = useState<string>();
+  const members = listFamilyMembers(family, person.id);
+  const editedMember = members.find((member) => member.person.id === editedId);
+
+  function getLabel({ person: { id }, kind }: FamilyMember): string {
+    const relative = kinship?.close_relatives.find(({ person_id }) => person_id === id);
+    // Offline, the server's label exists only for people who were opened before.
+    return relative?.label ?? t(`relations.family.kinds.${kind}`);
+  }
+
+  function editMember(member: FamilyMember): void {
+    setEditedId(member.person.id);
+    sheet.open();
+  }
+
+  const showInTree = {
+    label: t('relations.family.showInTree'),
+    onPress: () => router.dismissTo(`/tree?personId=${person.id}`),
+  };
+
+  return (
+    <>
+      <Section title={t('relations.family.title')} action={showInTree}>
+        <ListCard>
+          {members.map((member) => (
+            <PersonRow
+              key={`${member.kind}:${member.person.id}`}
+              person={member.person}
+              subtitle={describeMember(person, member.person, getLabel(member), t)}
+              trailing={null}
+              onPress={() => router.push(`/person/${member.person.id}`)}
+              action={
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  variant="plain"
+                  label={t('relations.edit.open', { name: getPersonName(member.person) })}
+                  onPress={() => editMember(member)}
+                />
+              }
+            />
+          ))}
+          {members.length === 0 && (
+            <ListRow
+              icon="git-network-outline"
+              title={t('relations.family.emptyTitle')}
+              subtitle={t('relations.family.emptyMessage')}
+              onPress={() => openAddRelative(person.id)}
+            />
+          )}
+        </ListCard>
+        <AnniversaryOffer person={person} members={members} />
+      </Section>
+      {kinship && <KinshipChain family={family} chain={kinship.chain} />}
+      {editedMember && (
+        <RelationSheet sheet={sheet} family={family} person={person} member={editedMember} />
+      )}
+    </>
+  );
+}
+
+/** The Person screen's "Family" and "How you're related" sections. */
+export function PersonFamily({ person }: { person: Person }): ReactElement | null {
+  const familyQuery = useFamily();
+  const { type: circleType } = useActiveCircle();
+  const hasRelations = familyQuery.data?.index.hasRelations(person.id);
+  if (circleType !== 'family' && !hasRelations) {
+    return null;
+  }
+  return (
+    <QueryState query={familyQuery} skeleton={<SkeletonList rowCount={2} />}>
+      {(family) => <FamilySection family={family} person={person} />}
+    </QueryState>
+  );
+}

@@ -1,0 +1,112 @@
+import { impactAsync } from 'expo-haptics';
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CircleHeader } from '@/components/circles/CircleHeader';
+import { openAddRelative } from '@/components/relations/relativeRoles';
+import { IconButton, Screen, useSheet } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+import type { Person } from '@/lib/queries/people';
+import type { Family } from '@/lib/queries/relations';
+import { useActiveCircle } from '@/lib/session/activeCircle';
+import { getPersonName } from '@/utils/personName';
+
+import { FirstRelativePrompt } from './FirstRelativePrompt';
+import { PeopleSheet } from './PeopleSheet';
+import { PersonActionsSheet } from './PersonActionsSheet';
+import { TreeCanvas } from './TreeCanvas';
+import { TreeControls } from './TreeControls';
+import { TreeList } from './TreeList';
+import { useTreeLayout } from './useTreeLayout';
+
+type TreeViewProps = { family: Family; focus: Person };
+
+export function TreeView({ family, focus }: TreeViewProps): ReactElement {
+  const { t } = useTranslation();
+  const isFamilyCircle = useActiveCircle().type === 'family';
+  const { layout, target, expandBranch, recentre } = useTreeLayout(family, focus.id);
+  const [isList, setIsList] = useState(false);
+  const [menuPerson, setMenuPerson] = useState<Person>();
+  const menuSheet = useSheet();
+  const searchSheet = useSheet();
+  const { index, people, peopleById } = family;
+
+  const unlinkedPeople = useMemo(() => {
+    const connectedIds = index.findConnectedIds(focus.id);
+    return isFamilyCircle ? people.filter(({ id }) => !connectedIds.has(id)) : [];
+  }, [index, people, focus.id, isFamilyCircle]);
+
+  const openCard = useCallback(
+    (personId: string) => {
+      if (index.isPlaceholder(personId)) {
+        openAddRelative(index.getChildIds(personId)[0]);
+      } else {
+        router.push(`/person/${personId}`);
+      }
+    },
+    [index],
+  );
+
+  const { open: openMenuSheet } = menuSheet;
+  const openMenu = useCallback(
+    (personId: string) => {
+      void impactAsync();
+      setMenuPerson(peopleById.get(personId));
+      openMenuSheet();
+    },
+    [peopleById, openMenuSheet],
+  );
+
+  /** Without `personId`, the tree returns to the viewer, or asks which person they are. */
+  function centreOn(personId: string | undefined): void {
+    router.setParams({ personId });
+    recentre();
+  }
+
+  const headerActions = (
+    <View className="flex-row gap-2">
+      <IconButton icon="search" label={t('tree.controls.search')} onPress={searchSheet.open} />
+      <IconButton
+        icon="person-add-outline"
+        label={t('tree.menu.addRelative')}
+        onPress={() => openAddRelative(focus.id)}
+      />
+    </View>
+  );
+  const subtitle = focus.is_me ? undefined : t('tree.around', { name: getPersonName(focus) });
+  const content = { family, layout, onPress: openCard, onLongPress: openMenu };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<CircleHeader title={t('tree.title')} subtitle={subtitle} action={headerActions} />}
+    >
+      <View className="flex-1">
+        {isList ? (
+          <TreeList {...content} />
+        ) : (
+          <TreeCanvas {...content} focusId={focus.id} target={target} onExpand={expandBranch} />
+        )}
+        <TreeControls
+          isList={isList}
+          hasViewControls={layout.cards.length > 1 || !focus.is_me}
+          unlinkedPeople={unlinkedPeople}
+          onToggleList={() => setIsList(!isList)}
+          onRecentre={() => centreOn(undefined)}
+          onSelectUnlinked={openMenu}
+        />
+      </View>
+      {isFamilyCircle && layout.cards.length === 1 && <FirstRelativePrompt personId={focus.id} />}
+      <PeopleSheet
+        sheet={searchSheet}
+        title={t('tree.controls.search')}
+        people={people}
+        onSelect={centreOn}
+      />
+      {menuPerson && (
+        <PersonActionsSheet sheet={menuSheet} person={menuPerson} onCentre={centreOn} />
+      )}
+    </Screen>
+  );
+}

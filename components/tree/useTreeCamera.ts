@@ -1,0 +1,136 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withDecay,
+  withTiming,
+  type AnimatedStyle,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { TreeCard, TreeLayout } from '@/utils/treeLayout';
+import {
+  clampValue,
+  computeDefaultScale,
+  frameCard,
+  getPanLimits,
+  zoomCamera,
+} from '@/utils/treeLayout/camera';
+import { computeTileRange, type Camera, type Size, type TileRange } from '@/utils/treeLayout/tiles';
+
+/** The person to bring into view. A new object moves the camera again. */
+export type CameraTarget = { personId: string; keepsZoom: boolean };
+
+type TreeCamera = {
+  gesture: ComposedGesture;
+  style: AnimatedStyle<ViewStyle>;
+  tileRange: TileRange;
+  zoomBy: (factor: number) => void;
+  /** Whether the current touch has moved the tree, which makes it no tap. */
+  wasDragged: () => boolean;
+};
+
+function findCard({ cards }: TreeLayout, { personId }: CameraTarget): TreeCard {
+  return cards.find((card) => card.personId === personId) ?? cards[0];
+}
+
+/** Pans and zooms on the UI thread. React renders only when the set of visible tiles changes. */
+export function useTreeCamera(
+  layout: TreeLayout,
+  viewport: Size,
+  target: CameraTarget,
+): TreeCamera {
+  const { width, height } = layout;
+  const [initial] = useState(() =>
+    frameCard(findCard(layout, target), layout, viewport, computeDefaultScale(layout, viewport)),
+  );
+  const x = useSharedValue(initial.x);
+  const y = useSharedValue(initial.y);
+  const scale = useSharedValue(initial.scale);
+  const isDragged = useSharedValue(false);
+  const [tileRange, setTileRange] = useState(() => computeTileRange(initial, viewport));
+
+  function getCamera(): Camera {
+    return { x: x.get(), y: y.get(), scale: scale.get() };
+  }
+
+  function animateTo(camera: Camera): void {
+    x.set(withTiming(camera.x));
+    y.set(withTiming(camera.y));
+    scale.set(withTiming(camera.scale));
+  }
+
+  const shown = useRef({ layout, viewport, target });
+  useLayoutEffect(() => {
+    const previous = shown.current;
+    shown.current = { layout, viewport, target };
+    const card = findCard(layout, target);
+    const previousCard = findCard(previous.layout, target);
+    const hasMoved = card.x !== previousCard.x || card.y !== previousCard.y;
+    const hasResized = width !== previous.layout.width || viewport !== previous.viewport;
+    if (!hasMoved && !hasResized && target === previous.target) {
+      return;
+    }
+    // A new layout moves every card. The target stays put, so the eye can follow the animation.
+    x.set((value) => value + (previousCard.x - card.x) * scale.get());
+    y.set((value) => value + (previousCard.y - card.y) * scale.get());
+    const nextScale = target.keepsZoom ? scale.get() : computeDefaultScale(layout, viewport);
+    animateTo(frameCard(card, layout, viewport, nextScale));
+  });
+
+  useAnimatedReaction(
+    () => computeTileRange({ x: x.get(), y: y.get(), scale: scale.get() }, viewport),
+    (range, previousRange) => {
+      if (JSON.stringify(range) !== JSON.stringify(previousRange)) {
+        scheduleOnRN(setTileRange, range);
+      }
+    },
+  );
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .averageTouches(true)
+      .onBegin(() => {
+        isDragged.set(false);
+        cancelAnimation(x);
+        cancelAnimation(y);
+      })
+      .onChange(({ changeX, changeY }) => {
+        isDragged.set(true);
+        x.set(clampValue(x.get() + changeX, getPanLimits(width * scale.get(), viewport.width)));
+        y.set(clampValue(y.get() + changeY, getPanLimits(height * scale.get(), viewport.height)));
+      })
+      .onEnd(({ velocityX, velocityY }) => {
+        const xLimits = getPanLimits(width * scale.get(), viewport.width);
+        const yLimits = getPanLimits(height * scale.get(), viewport.height);
+        x.set(withDecay({ velocity: velocityX, clamp: xLimits }));
+        y.set(withDecay({ velocity: velocityY, clamp: yLimits }));
+      });
+    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+      const camera = { x: x.get(), y: y.get(), scale: scale.get() };
+      const zoomed = zoomCamera(camera, scaleChange, { x: focalX, y: focalY });
+      x.set(zoomed.x);
+      y.set(zoomed.y);
+      scale.set(zoomed.scale);
+    });
+    return Gesture.Simultaneous(pan, pinch);
+  }, [x, y, scale, isDragged, width, height, viewport]);
+
+  const wasDragged = useCallback(() => isDragged.get(), [isDragged]);
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+  }));
+
+  return {
+    gesture,
+    style,
+    tileRange,
+    zoomBy: (factor) =>
+      animateTo(zoomCamera(getCamera(), factor, { x: viewport.width / 2, y: viewport.height / 2 })),
+    wasDragged,
+  };
+}

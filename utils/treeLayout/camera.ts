@@ -1,0 +1,49 @@
+import { CARD_HEIGHT, CARD_WIDTH } from './dimensions';
+import type { Camera, Size } from './tiles';
+import type { Point, TreeCard } from './types';
+
+export const MIN_SCALE = 0.3;
+export const MAX_SCALE = 2;
+/** Names stay easy to read down to this scale. */
+const READABLE_SCALE = 0.85;
+
+export function clampValue(value: number, [min, max]: [number, number]): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+/** The range of a camera coordinate that keeps some of the tree under the viewport's centre. */
+export function getPanLimits(treeLength: number, viewportLength: number): [number, number] {
+  'worklet';
+  return [viewportLength / 2 - treeLength, viewportLength / 2];
+}
+
+/** Multiplies the scale by `factor`, keeping the tree still under the screen point `anchor`. */
+export function zoomCamera(camera: Camera, factor: number, anchor: Point): Camera {
+  'worklet';
+  const scale = clampValue(camera.scale * factor, [MIN_SCALE, MAX_SCALE]);
+  const ratio = scale / camera.scale;
+  return {
+    scale,
+    x: anchor.x - (anchor.x - camera.x) * ratio,
+    y: anchor.y - (anchor.y - camera.y) * ratio,
+  };
+}
+
+export function computeDefaultScale(tree: Size, viewport: Size): number {
+  const fittingScale = Math.min(viewport.width / tree.width, viewport.height / tree.height);
+  return clampValue(fittingScale, [READABLE_SCALE, 1]);
+}
+
+/** Centres `card`, as far as that leaves no empty space beyond the tree's edges. */
+export function frameCard(card: TreeCard, tree: Size, viewport: Size, scale: number): Camera {
+  const frameAxis = (centre: number, treeLength: number, viewportLength: number): number => {
+    const slack = viewportLength - treeLength * scale;
+    return slack >= 0 ? slack / 2 : clampValue(viewportLength / 2 - centre * scale, [slack, 0]);
+  };
+  return {
+    scale,
+    x: frameAxis(card.x + CARD_WIDTH / 2, tree.width, viewport.width),
+    y: frameAxis(card.y + CARD_HEIGHT / 2, tree.height, viewport.height),
+  };
+}
