@@ -14,7 +14,7 @@ const ADD_ROUTE = 'POST /circles/:circleId/people/:personId/relatives';
 const FIRST_NAME = /first name/i;
 
 function echoRelative({ body }: FakeRequest) {
-  return { ...testPeople.tom, ...body.new_person };
+  return { ...testPeople.tom, ...(body.new_person as object) };
 }
 
 async function renderForm(personId: string, role: string, relations = testRelations) {

@@ -14,7 +14,7 @@ type AnniversaryOfferProps = { person: Person; members: FamilyMember[] };
 /** Offers a wedding anniversary to a living married couple that has none. */
 export function AnniversaryOffer({ person, members }: AnniversaryOfferProps): ReactElement | null {
   const { t } = useTranslation();
-  const { data: events } = useDateEvents();
+  const { data: events } = useDateEvents({ kind: ['anniversary'] });
   const spouse = members.find(
     (member) => member.relation?.qualifier === 'married' && !member.person.is_deceased,
   );
