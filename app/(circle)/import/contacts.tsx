@@ -1,0 +1,1 @@
+export { ContactsImportScreen as default } from '@/components/imports/ContactsImportScreen';

@@ -1,0 +1,1 @@
+export { FileImportScreen as default } from '@/components/imports/FileImportScreen';
