@@ -19,13 +19,15 @@ export function getOccurrenceKey({ event_id, date, label }: Occurrence): string 
   return `${date} ${event_id ?? label}`;
 }
 
+type DayColumnProps = { date: CalendarDate; captionTemplate?: string };
+
 /** "14" above "Thu". */
-export function DayColumn({ date }: { date: CalendarDate }): ReactElement {
+export function DayColumn({ date, captionTemplate = 'ddd' }: DayColumnProps): ReactElement {
   const { locale } = useTranslation();
   return (
     <View className="min-w-10 items-center">
       <Text variant="section">{formatCalendarDate(date, 'D', locale)}</Text>
-      <Text variant="caption">{formatCalendarDate(date, 'ddd', locale)}</Text>
+      <Text variant="caption">{formatCalendarDate(date, captionTemplate, locale)}</Text>
     </View>
   );
 }

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, Section, Skeleton } from '@/components/ui';
-import { getErrorMessage } from '@/lib/errors';
 import { useTranslation } from '@/lib/i18n';
 import { useDateEvents, type DateEvent } from '@/lib/queries/dates';
 import { usePerson } from '@/lib/queries/people';
 
 import { DateEventRow } from './DateEventRow';
 import { isPersonDateKind } from './dateKinds';
+import { RetryRow } from './RetryRow';
 
 /** The birthday of someone who has died is hidden unless remembrance is on. */
 function isListed(event: DateEvent): boolean {
@@ -24,16 +24,7 @@ export function PersonDatesSection({ personId }: { personId: string }): ReactEle
     return (
       <Section title={t('dates.title')}>
         {query.error ? (
-          <ListCard>
-            <ListRow
-              icon="refresh-outline"
-              tint="neutral"
-              title={t('common.retry')}
-              subtitle={getErrorMessage(query.error, t)}
-              trailing={null}
-              onPress={() => void query.refetch()}
-            />
-          </ListCard>
+          <RetryRow error={query.error} onRetry={() => void query.refetch()} />
         ) : (
           <Skeleton className="h-[68px] rounded-3xl" />
         )}

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui';
 import type { Tint } from '@/constants/palette';
+import type { PersonDateKind } from '@/lib/queries/dates';
 import type { DateKind } from '@/services/api';
 
 type Appearance = { icon: IconName; tint: Tint };
@@ -21,6 +22,6 @@ export function getOccurrenceAppearance(occurrence: {
 }
 
 /** The server derives these kinds from a person's birth and death. */
-export function isPersonDateKind(kind: DateKind): kind is 'birthday' | 'remembrance' {
+export function isPersonDateKind(kind: DateKind): kind is PersonDateKind {
   return kind === 'birthday' || kind === 'remembrance';
 }

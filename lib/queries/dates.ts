@@ -10,14 +10,18 @@ import {
   createDateEvent,
   deleteDateEvent,
   getDateEvent,
+  getPerson,
   listDateEvents,
   muteDateEvent,
   restoreDateEvent,
   unmuteDateEvent,
   updateDateEvent,
+  updatePersonDate,
   type DateEventCreate,
   type DateEventRead,
   type ListDateEventsData,
+  type PersonDateUpdate,
+  type PersonRead,
 } from '@/services/api';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -25,6 +29,8 @@ import { useRecordSave, type RecordSave } from './useRecordSave';
 
 export type DateEvent = DateEventRead;
 export type DateEventInput = Omit<DateEventCreate, 'id'>;
+export type PersonDateKind = 'birthday' | 'remembrance';
+export type PersonDateInput = Omit<PersonDateUpdate, 'version'>;
 
 function dateEventKey(circleId: string, eventId: string): QueryKey {
   return ['circles', circleId, 'dates', eventId];
@@ -113,5 +119,29 @@ export function useSetDateMute(eventId: string): ApiMutation<unknown, boolean> {
         dateEventKey(circleId, eventId),
         (event) => event && { ...event, is_muted: isMuted },
       ),
+  });
+}
+
+/** Saves a person's birth or death together with the calendar and offsets of its event. */
+export function useSavePersonDate(
+  person: PersonRead,
+  kind: PersonDateKind,
+): RecordSave<PersonDateInput, PersonRead> {
+  const { id: circleId } = useActiveCircle();
+  const queryClient = useQueryClient();
+  const path = { circle_id: circleId, person_id: person.id };
+  const save = async (body: PersonDateUpdate): Promise<PersonRead> =>
+    (await updatePersonDate({ path: { ...path, kind }, body })).data;
+
+  return useRecordSave<PersonDateInput, PersonRead>({
+    record: person,
+    create: save,
+    update: (_personId, body) => save(body),
+    async fetchLatest() {
+      // The newer version may also have changed the event's calendar or offsets.
+      await queryClient.invalidateQueries({ queryKey: ['circles', circleId, 'dates'] });
+      return (await getPerson({ path })).data;
+    },
+    invalidates: getDependentKeys(circleId),
   });
 }

@@ -1,5 +1,15 @@
 import type { DatePicker } from '@/services/device/datePicker';
 
-export function createFakeDatePicker(): DatePicker {
-  return {};
+/** Each opening picks the next of `pickedValues`. When none is left, the dialog is dismissed. */
+export function createFakeDatePicker(pickedValues: string[] = []): DatePicker {
+  const remainingValues = [...pickedValues];
+  return {
+    presentation: 'dialog',
+    open({ onChange }) {
+      const value = remainingValues.shift();
+      if (value) {
+        onChange(value);
+      }
+    },
+  };
 }

@@ -1,1 +1,21 @@
-export const holidays = {};
+export const holidays = {
+  title: 'Holidays',
+  rowTitle: 'Public holidays',
+  off: 'Not shown',
+  show: 'Show public holidays',
+  showHint: 'For the whole circle, without reminders',
+  country: 'Country',
+  region: 'Region',
+  regionHint: 'Choose one to add its own holidays',
+  wholeCountry: 'No region',
+  yearTitle: 'In %{year}',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  noCountry: 'Choose a country to see its holidays.',
+  noData: 'We have no holidays for this country in this year. You can add your own.',
+  notTranslated: 'This country’s holidays are named in English.',
+  addOwn: 'Add your own holiday',
+  errors: {
+    holidays_editor_only: 'Only the owner or an editor can change the circle’s holidays.',
+  },
+};

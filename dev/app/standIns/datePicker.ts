@@ -1,3 +1,0 @@
-import type { DatePicker } from '@/services/device/datePicker';
-
-export const browserDatePicker: DatePicker = {};

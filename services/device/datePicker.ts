@@ -1,3 +1,0 @@
-export type DatePicker = Record<string, never>;
-
-export const nativeDatePicker: DatePicker = {};

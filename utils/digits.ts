@@ -1,0 +1,3 @@
+export function removeNonDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
