@@ -41,11 +41,46 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 /** From Tishrei, as on a Jewish calendar. Plain Adar (13) comes before the rarer Adar I (12). */
 const HEBREW_MONTH_ORDER = [7, 8, 9, 10, 11, 13, 12, 1, 2, 3, 4, 5, 6];
-const HEBREW_MONTH_KEYS = ['nisan', 'iyar', 'sivan', 'tammuz', 'av', 'elul', 'tishrei', 'cheshvan', 'kislev', 'tevet', 'shevat', 'adarI', 'adar'] as const;
-const ISLAMIC_MONTH_KEYS = ['muharram', 'safar', 'rabiI', 'rabiII', 'jumadaI', 'jumadaII', 'rajab', 'shaban', 'ramadan', 'shawwal', 'dhuAlQadah', 'dhuAlHijjah'] as const;
+const HEBREW_MONTH_KEYS = [
+  'nisan',
+  'iyar',
+  'sivan',
+  'tammuz',
+  'av',
+  'elul',
+  'tishrei',
+  'cheshvan',
+  'kislev',
+  'tevet',
+  'shevat',
+  'adarI',
+  'adar',
+] as const;
+const ISLAMIC_MONTH_KEYS = [
+  'muharram',
+  'safar',
+  'rabiI',
+  'rabiII',
+  'jumadaI',
+  'jumadaII',
+  'rajab',
+  'shaban',
+  'ramadan',
+  'shawwal',
+  'dhuAlQadah',
+  'dhuAlHijjah',
+] as const;
 const WEEK_KEYS = ['first', 'second', 'third', 'fourth', 'last'] as const;
 /** The grammatical gender of each Russian weekday, from Monday. */
-const WEEKDAY_GENDERS = ['masculine', 'masculine', 'feminine', 'masculine', 'feminine', 'feminine', 'neuter'] as const;
+const WEEKDAY_GENDERS = [
+  'masculine',
+  'masculine',
+  'feminine',
+  'masculine',
+  'feminine',
+  'feminine',
+  'neuter',
+] as const;
 const REFERENCE_MONDAY = '2001-01-01';
 
 export function isLunarRuleType(type: RuleType): type is LunarRuleType {

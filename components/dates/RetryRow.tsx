@@ -5,7 +5,13 @@ import { getErrorMessage } from '@/lib/errors';
 import { useTranslation } from '@/lib/i18n';
 
 /** The error state of one section, on a screen whose other content has loaded. */
-export function RetryRow({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+export function RetryRow({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ListCard>

@@ -57,7 +57,9 @@ export function HolidaySettings({ holidays }: { holidays: HolidaysRead }): React
           />
         )}
       </ListCard>
-      {!canEdit && <Banner icon="lock-closed-outline" message={t('holidays.errors.holidays_editor_only')} />}
+      {!canEdit && (
+        <Banner icon="lock-closed-outline" message={t('holidays.errors.holidays_editor_only')} />
+      )}
       <OptionSheet
         sheet={countrySheet}
         title={t('holidays.country')}

@@ -45,7 +45,9 @@ function DateDetails({ event }: { event: DateEvent }): ReactElement {
       ) : (
         <Banner icon="notifications-off-outline" message={t('dates.detail.noNextDate')} />
       )}
-      {!event.can_edit && <Banner icon="lock-closed-outline" message={t('dates.detail.readOnly')} />}
+      {!event.can_edit && (
+        <Banner icon="lock-closed-outline" message={t('dates.detail.readOnly')} />
+      )}
       {event.can_edit && !isPersonDateKind(event.kind) && <DeleteDateButton eventId={event.id} />}
     </Screen>
   );

@@ -68,7 +68,10 @@ export function CalendarField(props: CalendarFieldProps): ReactElement {
     <View className="gap-2.5">
       <SelectField
         label={t('dates.personDate.calendar')}
-        options={[gregorianOption, ...LUNAR_RULE_TYPES.map((type) => createRuleTypeOption(type, t))]}
+        options={[
+          gregorianOption,
+          ...LUNAR_RULE_TYPES.map((type) => createRuleTypeOption(type, t)),
+        ]}
         value={value?.type ?? 'fixed'}
         onChange={changeCalendar}
       />

@@ -59,7 +59,10 @@ function BirthdayForm({ person, children }: { person: Person; children: ReactNod
 type NewBirthdayFormProps = { kindField: ReactNode; initialPersonId?: string };
 
 /** Asks whose birthday it is, then edits that person. */
-export function NewBirthdayForm({ kindField, initialPersonId }: NewBirthdayFormProps): ReactElement {
+export function NewBirthdayForm({
+  kindField,
+  initialPersonId,
+}: NewBirthdayFormProps): ReactElement {
   const { t } = useTranslation();
   const [personId, setPersonId] = useState(initialPersonId ?? null);
   const person = usePeople().data?.find(({ id }) => id === personId);

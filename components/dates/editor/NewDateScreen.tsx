@@ -17,7 +17,12 @@ export type NewDateParams = {
   date?: CalendarDate;
 };
 
-export function NewDateScreen({ personId, relationId, date, ...params }: NewDateParams): ReactElement {
+export function NewDateScreen({
+  personId,
+  relationId,
+  date,
+  ...params
+}: NewDateParams): ReactElement {
   const initialKind = KINDS.find((kind) => kind === params.kind) ?? 'event';
   const [kind, setKind] = useState(initialKind);
   // Owned here, so that what was typed survives a look at the birthday form.

@@ -37,7 +37,11 @@ export function PersonDateFields({ kind, control }: PersonDateFieldsProps): Reac
 
   return (
     <>
-      <FormDateValueField control={control} name="date" label={t(`dates.personDate.dates.${kind}`)} />
+      <FormDateValueField
+        control={control}
+        name="date"
+        label={t(`dates.personDate.dates.${kind}`)}
+      />
       {hasYearWithoutDay && (
         <Banner icon="notifications-off-outline" message={t('dates.personDate.noDay')} />
       )}

@@ -45,10 +45,9 @@ export function toEventFormValues(event: Partial<DateEvent>): EventFormValues {
 }
 
 /** Which optional fields the form shows. What a hidden field holds is not saved. */
-export function getVisibleFields(values: EventFormValues): Record<
-  'schedule' | 'startYear' | 'couple' | 'person',
-  boolean
-> {
+export function getVisibleFields(
+  values: EventFormValues,
+): Record<'schedule' | 'startYear' | 'couple' | 'person', boolean> {
   const isAnniversary = values.kind === 'anniversary';
   return {
     schedule: values.kind === 'event' || values.schedule.startTime !== null,

@@ -25,7 +25,9 @@ export function DatesScreen(): ReactElement {
     <View className="gap-3.5 pb-1">
       <ScreenHeader
         title={t('dates.title')}
-        action={<IconButton icon="add" label={t('dates.add')} onPress={() => openNewDate(filter)} />}
+        action={
+          <IconButton icon="add" label={t('dates.add')} onPress={() => openNewDate(filter)} />
+        }
       />
       <FilterPills
         options={DATE_FILTERS.map((value) => ({ value, label: t(`dates.filters.${value}`) }))}

@@ -1,4 +1,4 @@
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
@@ -19,14 +19,14 @@ const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
 
 /** Returns the device's first day of the week, where 0 is Sunday. */
-function useFirstDayOfWeek(): number {
-  const [{ firstWeekday }] = useCalendars();
+function getFirstDayOfWeek(): number {
+  const [{ firstWeekday }] = getCalendars();
   return firstWeekday === null ? 1 : firstWeekday - 1;
 }
 
 function WeekdayHeader(): ReactElement {
   const { locale } = useTranslation();
-  const firstDay = useFirstDayOfWeek();
+  const firstDay = getFirstDayOfWeek();
   return (
     <View aria-hidden className="flex-row pb-1">
       {WEEKDAYS.map((column) => (
@@ -54,7 +54,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const { selectedDate, onSelect, occurrences } = props;
   const { t, locale } = useTranslation();
   const today = useToday();
-  const firstDay = useFirstDayOfWeek();
+  const firstDay = getFirstDayOfWeek();
   const month = getFirstDayOfMonth(selectedDate);
   const monthName = capitalize(formatCalendarDate(month, 'MMMM YYYY', locale));
   const occurrencesByDate = groupOccurrences(occurrences, ({ date }) => date);

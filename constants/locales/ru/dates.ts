@@ -20,7 +20,13 @@ export const dates: RussianCatalog<typeof english> = {
     event: 'События',
   },
   list: {
-emptyTitles: { all: 'Дат пока нет', birthday: 'Дней рождения пока нет', anniversary: 'Годовщин пока нет', holiday: 'Праздников пока нет', event: 'Событий пока нет' },
+    emptyTitles: {
+      all: 'Дат пока нет',
+      birthday: 'Дней рождения пока нет',
+      anniversary: 'Годовщин пока нет',
+      holiday: 'Праздников пока нет',
+      event: 'Событий пока нет',
+    },
     comingUp: 'Впереди',
     later: 'Больше чем через год',
     past: 'Прошедшие',
@@ -35,7 +41,8 @@ emptyTitles: { all: 'Дат пока нет', birthday: 'Дней рождени
     dateCount: { one: '%{count} дата', few: '%{count} даты', many: '%{count} дат' },
   },
   detail: {
-notFoundMessage: 'Возможно, её удалили. Загляните в «Недавно удалённые».', everyone: 'Всем участникам круга, в 09:00',
+    notFoundMessage: 'Возможно, её удалили. Загляните в «Недавно удалённые».',
+    everyone: 'Всем участникам круга, в 09:00',
     notFound: 'Этой даты больше нет',
     nextDates: 'Ближайшие даты',
     noNextDate: 'Эта дата больше не повторится, поэтому напоминаний не будет.',
@@ -76,7 +83,12 @@ notFoundMessage: 'Возможно, её удалили. Загляните в �
     easterDirection: 'В саму Пасху, до или после?',
     easterDayCount: 'Сколько дней?',
     date: 'Дата',
-datePlaceholder: 'Выберите дату', time: 'Во сколько?', startTime: 'Начало', endTime: 'Окончание', endTimePlaceholder: 'До…', endDay: 'Когда закончится?',
+    datePlaceholder: 'Выберите дату',
+    time: 'Во сколько?',
+    startTime: 'Начало',
+    endTime: 'Окончание',
+    endTimePlaceholder: 'До…',
+    endDay: 'Когда закончится?',
     allDay: 'Весь день',
     removeTime: 'Убрать время',
     timeZone: 'Часовой пояс: %{city}',
@@ -90,7 +102,7 @@ datePlaceholder: 'Выберите дату', time: 'Во сколько?', star
     offsets: 'Когда напомнить',
     noOffsets: 'Об этой дате никому не напомнят.',
     problems: {
-invalidDay: 'В этом месяце нет такого дня.',
+      invalidDay: 'В этом месяце нет такого дня.',
       chooseMonth: 'Выберите месяц.',
       enterDay: 'Укажите день.',
       chooseDate: 'Выберите дату.',
@@ -100,7 +112,9 @@ invalidDay: 'В этом месяце нет такого дня.',
     },
   },
   personDate: {
-newPersonHint: 'Добавьте человека и его день рождения', readOnly: 'Изменить день рождения может тот, кто добавил этого человека, редактор или владелец круга.',
+    newPersonHint: 'Добавьте человека и его день рождения',
+    readOnly:
+      'Изменить день рождения может тот, кто добавил этого человека, редактор или владелец круга.',
     who: 'Чей день рождения?',
     dates: { birthday: 'Дата рождения', remembrance: 'Дата смерти' },
     dateRequired: 'Укажите дату или хотя бы год.',
@@ -155,9 +169,16 @@ newPersonHint: 'Добавьте человека и его день рожде�
     },
     easterGenitive: { western: 'католической Пасхи', orthodox: 'православной Пасхи' },
   },
-churches: { western: 'Католическая', orthodox: 'Православная' },
-endDays: {
-same: 'Закончится в тот же день', next: 'Закончится на следующий день', later: { one: 'Закончится через %{count} день', few: 'Закончится через %{count} дня', many: 'Закончится через %{count} дней' } },
+  churches: { western: 'Католическая', orthodox: 'Православная' },
+  endDays: {
+    same: 'Закончится в тот же день',
+    next: 'Закончится на следующий день',
+    later: {
+      one: 'Закончится через %{count} день',
+      few: 'Закончится через %{count} дня',
+      many: 'Закончится через %{count} дней',
+    },
+  },
   easterDirections: { on: 'В этот день', before: 'До', after: 'После' },
   weeks: {
     masculine: {

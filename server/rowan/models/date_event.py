@@ -23,16 +23,19 @@ class RuleJson(TypeDecorator[Rule]):
     cache_ok = True
 
     def process_bind_param(self, value: Rule | None, dialect: Dialect) -> str | None:
-        if value is None:
-            return None
-        fields = {"rule_type": value.rule_type, **asdict(value)}
-        return json.dumps(fields, default=date.isoformat, separators=(",", ":"), sort_keys=True)
+        return None if value is None else _format_rule(value)
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> Rule | None:
         return None if value is None else _parse_rule(value)
 
 
 # Rules are immutable, and any number of dates share a few hundred of them.
+@lru_cache(maxsize=8192)
+def _format_rule(rule: Rule) -> str:
+    fields = {"rule_type": rule.rule_type, **asdict(rule)}
+    return json.dumps(fields, default=date.isoformat, separators=(",", ":"), sort_keys=True)
+
+
 @lru_cache(maxsize=8192)
 def _parse_rule(text: str) -> Rule:
     fields = json.loads(text)

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, datetime
+from typing import Any
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -49,8 +50,19 @@ def build_fixed_rule(value: DateValue | None) -> FixedRule | None:
     return FixedRule(value.month, value.day)
 
 
+def build_derived_values(first_name: str, value: DateValue | None) -> dict[str, Any]:
+    """Return the DateEvent columns that follow a person, except `rule`. Bulk inserts use it too."""
+    is_approximate = value is not None and value.precision is DatePrecision.APPROX_YEAR
+    return {
+        "title": first_name,
+        "source_date": value,
+        "base_year": value.year if value else None,
+        "year_precision": DatePrecision.APPROX_YEAR if is_approximate else DatePrecision.YEAR,
+    }
+
+
 def build_person_event(person: Person, kind: DateKind, rule: Rule, now: datetime) -> DateEvent:
-    event = DateEvent(
+    return DateEvent(
         circle_id=person.circle_id,
         created_by=person.created_by,
         created_at=now,
@@ -58,9 +70,8 @@ def build_person_event(person: Person, kind: DateKind, rule: Rule, now: datetime
         person_id=person.id,
         kind=kind,
         rule=rule,
+        **build_derived_values(person.first_name, get_person_date(person, kind)),
     )
-    _copy_person_values(event, person)
-    return event
 
 
 def _update_event(session: Session, event: DateEvent, person: Person, now: datetime) -> None:
@@ -75,7 +86,8 @@ def _update_event(session: Session, event: DateEvent, person: Person, now: datet
             session.delete(event)
             return
         event.rule = rule
-    _copy_person_values(event, person)
+    for column, column_value in build_derived_values(person.first_name, value).items():
+        setattr(event, column, column_value)
     event.mark_updated(now)
 
 
@@ -88,12 +100,3 @@ def _derive_updated_rule(rule: Rule, value: DateValue | None) -> Rule | None:
     if value.year and value.month and value.day:
         return derive_rule(rule.rule_type, date(value.year, value.month, value.day)) or rule
     return rule
-
-
-def _copy_person_values(event: DateEvent, person: Person) -> None:
-    value = get_person_date(person, event.kind)
-    is_approximate = value is not None and value.precision is DatePrecision.APPROX_YEAR
-    event.title = person.first_name
-    event.source_date = value
-    event.base_year = value.year if value else None
-    event.year_precision = DatePrecision.APPROX_YEAR if is_approximate else DatePrecision.YEAR
