@@ -70,7 +70,7 @@ test('a long timed event from another time zone', async ({
   const owner = await createUser();
   const contributor = await createUser({ time_zone: 'America/New_York' });
   const circleId = await createCircle(owner, 'Smiths');
-  await joinCircle(owner, contributor, circleId);
+  await joinCircle(owner, circleId, contributor);
   const event = await owner.api.post<ListedEvent>(`/circles/${circleId}/dates`, {
     kind: 'event',
     title: LONG_TITLE,
