@@ -1,1 +1,37 @@
-export const photos = {};
+export const photos = {
+  label: 'Photos',
+  add: 'Add photos',
+  limit: 'A story holds up to %{limit} photos.',
+  library: 'Choose from your photos',
+  camera: 'Take a photo',
+  cameraHint: 'Works for old prints too',
+  pickFailed: 'That photo could not be opened. Try another one.',
+  refused: 'The marked photo cannot be used. Remove it, or choose another of up to 15 MB.',
+  cameraDenied: {
+    title: 'Rowan cannot use the camera',
+    message: 'Allow the camera in your phone’s settings, or choose a photo that you already have.',
+    action: 'Open settings',
+  },
+  position: '%{number} of %{total}',
+  photo: 'Photo %{number} of %{total}',
+  remove: 'Remove photo %{number}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  sending: 'Sending photo %{number} of %{total}',
+  portrait: {
+    add: 'Add a portrait',
+    options: 'Portrait',
+    view: 'View portrait',
+    remove: 'Remove portrait',
+    removeTitle: 'Remove this portrait?',
+    removeMessage: 'It will be deleted for everyone in the circle.',
+    sending: 'Sending the portrait',
+    saved: 'Portrait saved',
+    removed: 'Portrait removed',
+  },
+  errors: {
+    not_an_image: 'This file is not a photo, or it is damaged. Choose a JPEG, PNG or HEIC picture.',
+    photo_too_many_pixels: 'This photo is too large. Choose one of up to 50 megapixels.',
+    photo_not_stored: 'The photo could not be saved. Try again a little later.',
+  },
+};

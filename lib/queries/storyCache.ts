@@ -1,0 +1,58 @@
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+
+import type { StoryPage, StoryRead } from '@/services/api';
+
+import { persister } from './persister';
+import { queryClient } from './queryClient';
+
+export type StoryFeed = InfiniteData<StoryPage, unknown>;
+
+export function storyFeedsKey(circleId: string): QueryKey {
+  return ['circles', circleId, 'stories', 'feeds'];
+}
+
+export function storyKey(circleId: string, storyId: string): QueryKey {
+  return ['circles', circleId, 'stories', storyId];
+}
+
+/** The queries whose content depends on which stories exist and who can read them. */
+export function getStoryDependentKeys(circleId: string): QueryKey[] {
+  const resources = ['questions', 'newsletters', 'deletedRecords'];
+  return [storyFeedsKey(circleId), ...resources.map((name) => ['circles', circleId, name])];
+}
+
+/** Returns the newest copy of a story in any loaded feed. */
+export function findStoryInFeeds(circleId: string, storyId: string): StoryRead | undefined {
+  const copies = queryClient
+    .getQueriesData<StoryFeed>({ queryKey: storyFeedsKey(circleId) })
+    .flatMap(([, feed]) => feed?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((story) => story.id === storyId);
+  return copies.sort((first, second) => second.version - first.version)[0];
+}
+
+export async function cacheStory(circleId: string, story: StoryRead): Promise<void> {
+  queryClient.setQueryData(storyKey(circleId, story.id), story);
+  await persister.persistQueryByKey(storyKey(circleId, story.id), queryClient);
+}
+
+function omitStory(feed: StoryFeed, storyId: string): StoryFeed {
+  const pages = feed.pages.map((page) => ({
+    ...page,
+    items: page.items.filter((story) => story.id !== storyId),
+  }));
+  return { ...feed, pages };
+}
+
+/** Feeds hold whole stories, so evicting only the story's own query would leave its text behind. */
+export async function removeStoryFromFeeds(circleId: string, storyId: string): Promise<void> {
+  const queryKey = storyFeedsKey(circleId);
+  queryClient.setQueriesData<StoryFeed>({ queryKey }, (feed) => feed && omitStory(feed, storyId));
+  // This includes the stored feeds that have not been loaded since the app started.
+  await persister.removeQueries({ queryKey });
+  const feedsToStore = queryClient.getQueryCache().findAll({
+    queryKey,
+    predicate: (query) => query.state.data !== undefined && query.meta?.isPersisted !== false,
+  });
+  await Promise.all(feedsToStore.map(persister.persistQuery));
+}
