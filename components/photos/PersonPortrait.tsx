@@ -40,7 +40,12 @@ export function PersonPortrait({ person }: { person: Person }): ReactElement {
 
   const label = t(photoId ? 'photos.portrait.options' : 'photos.portrait.add');
   const portraitItems: MenuItem[] = [
-    { title: t('photos.portrait.view'), icon: 'expand-outline', tint: 'event', onPress: openViewer },
+    {
+      title: t('photos.portrait.view'),
+      icon: 'expand-outline',
+      tint: 'event',
+      onPress: openViewer,
+    },
     {
       title: t('photos.portrait.remove'),
       icon: 'trash-outline',
@@ -63,7 +68,9 @@ export function PersonPortrait({ person }: { person: Person }): ReactElement {
           </View>
         )}
       </Touchable>
-      {progress && <ProgressBar label={t('photos.portrait.sending')} progress={progress.progress} />}
+      {progress && (
+        <ProgressBar label={t('photos.portrait.sending')} progress={progress.progress} />
+      )}
       <PhotoSourceSheet
         sheet={sourceSheet}
         title={label}

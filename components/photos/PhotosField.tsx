@@ -17,13 +17,21 @@ function getPhotoKey(photo: FormPhoto): string {
   return 'uri' in photo ? photo.uri : photo.id;
 }
 
-type PhotoTileProps = { photo: FormPhoto; number: number; isRefused: boolean; onRemove: () => void };
+type PhotoTileProps = {
+  photo: FormPhoto;
+  number: number;
+  isRefused: boolean;
+  onRemove: () => void;
+};
 
 function PhotoTile({ photo, number, isRefused, onRemove }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="w-1/3 p-1">
-      <PhotoFrame aspectRatio={1} className={mergeClassNames(isRefused && 'border-4 border-danger')}>
+      <PhotoFrame
+        aspectRatio={1}
+        className={mergeClassNames(isRefused && 'border-4 border-danger')}
+      >
         {'uri' in photo ? (
           <Image source={photo.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
         ) : (
@@ -41,7 +49,13 @@ function PhotoTile({ photo, number, isRefused, onRemove }: PhotoTileProps): Reac
   );
 }
 
-function AddPhotosButton({ isTile, onPress }: { isTile: boolean; onPress: () => void }): ReactElement {
+function AddPhotosButton({
+  isTile,
+  onPress,
+}: {
+  isTile: boolean;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View className={mergeClassNames('p-1', isTile ? 'w-1/3' : 'w-full')}>

@@ -29,8 +29,8 @@ function NewsletterLink(): ReactElement {
       <ListRow
         icon="newspaper-outline"
         tint="holiday"
-        title={t('stories.newsletter.title')}
-        subtitle={t('stories.newsletter.subtitle')}
+        title={t('newsletters.title')}
+        subtitle={t('stories.newsletterHint')}
         onPress={() => router.push('/newsletters')}
       />
     </ListCard>

@@ -12,7 +12,11 @@ export type NewStoryParams = {
   title?: string;
 };
 
-export function NewStoryScreen({ personId, questionId, title }: NewStoryParams): ReactElement | null {
+export function NewStoryScreen({
+  personId,
+  questionId,
+  title,
+}: NewStoryParams): ReactElement | null {
   const { id: circleId } = useActiveCircle();
   if (!useAreDraftsRestored()) {
     return null;

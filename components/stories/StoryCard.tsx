@@ -41,7 +41,9 @@ function FullContent({ story }: { story: Story }): ReactElement {
         <Text variant="label" className="flex-1">
           {describeKindAndYear(story, t, locale)}
         </Text>
-        {story.visibility === 'private' && <Badge label={t('stories.private')} icon="lock-closed" />}
+        {story.visibility === 'private' && (
+          <Badge label={t('stories.private')} icon="lock-closed" />
+        )}
       </View>
       <Text variant="section" numberOfLines={3}>
         {story.title}
@@ -67,7 +69,9 @@ function CompactContent({ story }: { story: Story }): ReactElement {
     <View className="flex-row items-center gap-3">
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          {story.visibility === 'private' && <Icon name="lock-closed" size={13} color="textMuted" />}
+          {story.visibility === 'private' && (
+            <Icon name="lock-closed" size={13} color="textMuted" />
+          )}
           <Text variant="label" className="flex-1">
             {describeKindAndYear(story, t, locale)}
           </Text>

@@ -4,7 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Banner, ConflictSheet, FormScreen, ProgressBar, Text, useLeaveGuard } from '@/components/ui';
+import {
+  Banner,
+  ConflictSheet,
+  FormScreen,
+  ProgressBar,
+  Text,
+  useLeaveGuard,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { UploadProgress } from '@/lib/queries/photos';
 import type { Story } from '@/lib/queries/stories';
@@ -48,7 +55,11 @@ export function StoryForm({ target, story, defaults = {} }: StoryFormProps): Rea
     resolver: zodResolver(createStorySchema(t)),
     defaultValues: resumedDraft?.values ?? base.unchangedValues,
   });
-  const { save, isPending, recordId, conflict, upload } = useSaveStory({ target, story, resumedDraft });
+  const { save, isPending, recordId, conflict, upload } = useSaveStory({
+    target,
+    story,
+    resumedDraft,
+  });
   const { hasDraft, deleteDraft } = useDraftAutosave(form, { target, recordId, ...base });
   const leaveGuard = useLeaveGuard(hasDraft);
 
@@ -86,7 +97,11 @@ export function StoryForm({ target, story, defaults = {} }: StoryFormProps): Rea
       )}
       {/* Text typed during a long upload would not be part of the save. */}
       <View className="gap-5" style={{ pointerEvents: isPending ? 'none' : 'auto' }}>
-        <StoryFormFields form={form} isAuthor={story?.is_mine ?? true} refusedUri={upload.refusedUri} />
+        <StoryFormFields
+          form={form}
+          isAuthor={story?.is_mine ?? true}
+          refusedUri={upload.refusedUri}
+        />
       </View>
       <LeaveDraftSheet leaveGuard={leaveGuard} onDiscard={deleteDraft} />
       <ConflictSheet conflict={conflict} onShowLatest={showLatest} />

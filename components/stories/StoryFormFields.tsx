@@ -54,7 +54,11 @@ function VisibilityFields({ form: { control } }: { form: StoryFormApi }): ReactE
 
 type StoryFormFieldsProps = { form: StoryFormApi; isAuthor: boolean; refusedUri: string | null };
 
-export function StoryFormFields({ form, isAuthor, refusedUri }: StoryFormFieldsProps): ReactElement {
+export function StoryFormFields({
+  form,
+  isAuthor,
+  refusedUri,
+}: StoryFormFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   return (

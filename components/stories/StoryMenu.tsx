@@ -23,7 +23,8 @@ export function StoryMenu({ story }: { story: Story }): ReactElement {
       tone: 'info',
       action: {
         label: t('common.undo'),
-        onPress: () => restoration.mutate(undefined, { successMessage: t('stories.page.restored') }),
+        onPress: () =>
+          restoration.mutate(undefined, { successMessage: t('stories.page.restored') }),
       },
     });
   }

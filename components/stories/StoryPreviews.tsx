@@ -16,6 +16,15 @@ type StoryPreviewsProps = {
   emptySubtitle: string;
 };
 
+function openChronicle(personId?: string): void {
+  if (personId) {
+    router.dismissTo(`/chronicle?personId=${personId}`);
+  } else {
+    // The empty parameter replaces the filter that the tab had before.
+    router.navigate('/chronicle?personId=');
+  }
+}
+
 function PreviewList({ personId, emptyTitle, emptySubtitle }: StoryPreviewsProps): ReactElement {
   const { t } = useTranslation();
   const { data, error, refetch } = useStories({ personId });
@@ -60,8 +69,7 @@ function StoryPreviews(props: StoryPreviewsProps): ReactElement {
   const count = useStories({ personId }).data?.totalCount ?? 0;
   const showAllAction = {
     label: t('stories.preview.all', { count }),
-    // An empty personId replaces the filter that the tab had before.
-    onPress: () => router.navigate(`/chronicle?personId=${personId ?? ''}`),
+    onPress: () => openChronicle(personId),
   };
   return (
     <Section title={title} action={count > 0 ? showAllAction : undefined}>

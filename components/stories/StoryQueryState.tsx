@@ -23,7 +23,10 @@ export function StoryQueryState({ storyId, children }: StoryQueryStateProps): Re
     <QueryState
       query={useStory(storyId)}
       skeleton={skeleton}
-      notFound={{ title: t('stories.page.notFoundTitle'), message: t('stories.page.notFoundMessage') }}
+      notFound={{
+        title: t('stories.page.notFoundTitle'),
+        message: t('stories.page.notFoundMessage'),
+      }}
       renderFallback={(state) => <Screen header={<ScreenHeader />}>{state}</Screen>}
     >
       {children}

@@ -85,7 +85,10 @@ function StoryPage({ story }: { story: Story }): ReactElement {
   const [cover, ...otherPhotos] = photos;
 
   function renderPhoto(index: number, aspectRatio: number): ReactElement {
-    const limitedRatio = Math.min(Math.max(aspectRatio, MIN_COVER_ASPECT_RATIO), MAX_COVER_ASPECT_RATIO);
+    const limitedRatio = Math.min(
+      Math.max(aspectRatio, MIN_COVER_ASPECT_RATIO),
+      MAX_COVER_ASPECT_RATIO,
+    );
     return (
       <Touchable
         aria-label={t('photos.photo', { number: index + 1, total: photos.length })}
@@ -99,7 +102,10 @@ function StoryPage({ story }: { story: Story }): ReactElement {
   }
 
   return (
-    <Screen header={<ScreenHeader action={<StoryMenu story={story} />} />} onRefresh={refreshCircle}>
+    <Screen
+      header={<ScreenHeader action={<StoryMenu story={story} />} />}
+      onRefresh={refreshCircle}
+    >
       <StoryHeading story={story} />
       {story.visibility === 'private' && <PrivacyNote story={story} />}
       {cover && renderPhoto(0, cover.width / cover.height)}
@@ -115,12 +121,18 @@ function StoryPage({ story }: { story: Story }): ReactElement {
       )}
       <StoryPeople story={story} />
       {viewerIndex !== null && (
-        <PhotoViewer photos={photos} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
       )}
     </Screen>
   );
 }
 
 export function StoryScreen({ storyId }: { storyId: string }): ReactElement {
-  return <StoryQueryState storyId={storyId}>{(story) => <StoryPage story={story} />}</StoryQueryState>;
+  return (
+    <StoryQueryState storyId={storyId}>{(story) => <StoryPage story={story} />}</StoryQueryState>
+  );
 }

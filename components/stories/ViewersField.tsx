@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getMemberName } from '@/components/members/memberName';
 import {
   Avatar,
   Button,
@@ -20,8 +21,8 @@ import { useMemberNames } from './useMemberNames';
 
 const MIN_MEMBERS_FOR_SEARCH = 8;
 
-function getMemberName(member: MemberRead): string {
-  return member.display_name ?? '?';
+function getSearchText(member: MemberRead): string {
+  return member.display_name ?? '';
 }
 
 type ViewersFieldProps = { value: string[]; onChange: (userIds: string[]) => void };
@@ -35,15 +36,17 @@ function MemberChoices({ value, onChange }: ViewersFieldProps): ReactElement {
         <SheetList
           items={members.filter((member) => member.user_id !== user.id)}
           getKey={(member) => member.user_id}
-          getSearchText={getMemberName}
-          searchLabel={members.length >= MIN_MEMBERS_FOR_SEARCH ? t('stories.form.searchMembers') : undefined}
+          getSearchText={getSearchText}
+          searchLabel={
+            members.length >= MIN_MEMBERS_FOR_SEARCH ? t('stories.form.searchMembers') : undefined
+          }
           emptyMessage={t('stories.form.noOtherMembers')}
           renderRow={(member) => (
             <ListRow
               role="checkbox"
-              title={getMemberName(member)}
+              title={getMemberName(member, t)}
               titleVariant="name"
-              leading={<Avatar id={member.user_id} name={getMemberName(member)} />}
+              leading={<Avatar id={member.user_id} name={getMemberName(member, t)} />}
               isChecked={value.includes(member.user_id)}
               onPress={() => onChange(toggleItem(value, member.user_id))}
             />

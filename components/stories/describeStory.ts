@@ -40,7 +40,10 @@ export function describeKindAndDate(story: Story, t: Translate, locale: Locale):
   if (!story.happened?.month) {
     return describeKindAndYear(story, t, locale);
   }
-  return joinDetails([t(`stories.kinds.${story.kind}`), formatDateValue(story.happened, t, locale)]);
+  return joinDetails([
+    t(`stories.kinds.${story.kind}`),
+    formatDateValue(story.happened, t, locale),
+  ]);
 }
 
 export function describeAuthor({ is_mine, author_name }: Story, t: Translate): string {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useDeviceServices } from '@/lib/deviceServices';
-import { isTemporaryError } from '@/lib/errors';
+import { getErrorStatus } from '@/lib/errors';
 import { useActiveCircle } from '@/lib/session/activeCircle';
 import { deletePortrait, setPortrait, type PhotoRead } from '@/services/api';
 import type { LocalFile } from '@/services/device/fileUploader';
@@ -40,7 +40,8 @@ export function usePhotoUpload(): PhotoUpload {
       const photo = await uploadFile<PhotoRead>(fileUploader, { path, file, onProgress });
       photoIdsByUri.set(file.uri, photo.id);
     } catch (error) {
-      setRefusedUri(isTemporaryError(error) ? null : file.uri);
+      const status = getErrorStatus(error);
+      setRefusedUri(status === 413 || status === 422 ? file.uri : null);
       throw error;
     } finally {
       setProgress(null);

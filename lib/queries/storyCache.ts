@@ -2,8 +2,10 @@ import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
 import type { StoryPage, StoryRead } from '@/services/api';
 
+import { newslettersKey } from './newsletters';
 import { persister } from './persister';
 import { queryClient } from './queryClient';
+import { questionsKey } from './questions';
 
 export type StoryFeed = InfiniteData<StoryPage, unknown>;
 
@@ -17,8 +19,12 @@ export function storyKey(circleId: string, storyId: string): QueryKey {
 
 /** The queries whose content depends on which stories exist and who can read them. */
 export function getStoryDependentKeys(circleId: string): QueryKey[] {
-  const resources = ['questions', 'newsletters', 'deletedRecords'];
-  return [storyFeedsKey(circleId), ...resources.map((name) => ['circles', circleId, name])];
+  return [
+    storyFeedsKey(circleId),
+    questionsKey(circleId),
+    newslettersKey(circleId),
+    ['circles', circleId, 'deletedRecords'],
+  ];
 }
 
 /** Returns the newest copy of a story in any loaded feed. */

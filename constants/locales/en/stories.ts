@@ -33,7 +33,7 @@ export const stories = {
     action: 'Show all stories',
   },
   loadMoreFailed: 'Earlier stories could not be loaded.',
-  newsletter: { title: 'Monthly newsletter', subtitle: 'Birthdays, stories and a quiz' },
+  newsletterHint: 'Birthdays, stories and a quiz',
   preview: {
     recentTitle: 'Recent stories',
     personTitle: 'Stories',
@@ -53,7 +53,8 @@ export const stories = {
     onlyYou: 'Only you can read this story.',
     readers: 'Only you and %{names} can read this story.',
     chosenReaders: 'Only the author and the people they chose can read this story.',
-    cannotEdit: 'You can change only the stories that you wrote. The circle’s owner can make you an editor.',
+    cannotEdit:
+      'You can change only the stories that you wrote. The circle’s owner can make you an editor.',
     notFoundTitle: 'This story is not here',
     notFoundMessage: 'It was deleted, or it is not shared with you.',
   },

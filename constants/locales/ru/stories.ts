@@ -36,7 +36,7 @@ export const stories: RussianCatalog<typeof english> = {
     action: 'Показать все истории',
   },
   loadMoreFailed: 'Не удалось загрузить более ранние истории.',
-  newsletter: { title: 'Газета месяца', subtitle: 'Дни рождения, истории и викторина' },
+  newsletterHint: 'Дни рождения, истории и викторина',
   preview: {
     recentTitle: 'Новые истории',
     personTitle: 'Истории',
@@ -56,7 +56,8 @@ export const stories: RussianCatalog<typeof english> = {
     onlyYou: 'Эту историю видите только вы.',
     readers: 'Эту историю видите только вы и %{names}.',
     chosenReaders: 'Эту историю видят только автор и выбранные им участники.',
-    cannotEdit: 'Вы можете менять только свои истории. Владелец круга может сделать вас редактором.',
+    cannotEdit:
+      'Вы можете менять только свои истории. Владелец круга может сделать вас редактором.',
     notFoundTitle: 'Этой истории здесь нет',
     notFoundMessage: 'Её удалили, или она вам недоступна.',
   },
@@ -80,7 +81,11 @@ export const stories: RussianCatalog<typeof english> = {
     privateHint: 'Только вы и те, кого вы выберете',
     viewers: 'Кому ещё её показать?',
     viewersPlaceholder: 'Никому, только мне',
-    viewerCount: { one: '%{count} участник', few: '%{count} участника', many: '%{count} участников' },
+    viewerCount: {
+      one: '%{count} участник',
+      few: '%{count} участника',
+      many: '%{count} участников',
+    },
     searchMembers: 'Поиск участников',
     noOtherMembers: 'В этом круге пока больше никого нет.',
     save: 'Сохранить историю',
