@@ -3,6 +3,7 @@ export const imports = {
   unknownName: 'Unknown name',
   row: 'Row %{number}',
   recent: 'Your recent imports',
+  settingsRow: 'Import from a file',
   sources: { gedcom: 'Family tree', csv: 'Spreadsheet', contacts: 'Contacts' },
   contacts: {
     title: 'From contacts',

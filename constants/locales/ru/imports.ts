@@ -6,6 +6,7 @@ export const imports: RussianCatalog<typeof english> = {
   unknownName: 'Имя неизвестно',
   row: 'Строка %{number}',
   recent: 'Недавний импорт',
+  settingsRow: 'Загрузить из файла',
   sources: { gedcom: 'Древо', csv: 'Таблица', contacts: 'Контакты' },
   contacts: {
     title: 'Из контактов',
@@ -16,12 +17,17 @@ export const imports: RussianCatalog<typeof english> = {
     selectAll: 'Выбрать всех',
     clearAll: 'Сбросить',
     choose: 'Выберите, кого добавить',
-    continue: { one: 'Продолжить: %{count} человек', few: 'Продолжить: %{count} человека', many: 'Продолжить: %{count} человек' },
+    continue: {
+      one: 'Продолжить: %{count} человек',
+      few: 'Продолжить: %{count} человека',
+      many: 'Продолжить: %{count} человек',
+    },
     privacy: 'Отправим только тех, кого вы выберете.',
     addManually: 'Добавить вручную',
     askable: {
       title: 'Дни рождения уже есть в вашем телефоне',
-      message: 'Rowan покажет контакты, а вы выберете, кого добавить. Остальные останутся только в телефоне.',
+      message:
+        'Rowan покажет контакты, а вы выберете, кого добавить. Остальные останутся только в телефоне.',
       action: 'Показать контакты',
     },
     denied: {
@@ -44,11 +50,13 @@ export const imports: RussianCatalog<typeof english> = {
     introduction: 'Перенесите то, что уже собрали. Перед добавлением вы сможете всё проверить.',
     gedcom: {
       title: 'Семейное древо',
-      description: 'Файл GEDCOM (.ged) из MyHeritage, «Древа Жизни», Gramps или другой программы. Перенесём имена, даты и родственные связи.',
+      description:
+        'Файл GEDCOM (.ged) из MyHeritage, «Древа Жизни», Gramps или другой программы. Перенесём имена, даты и родственные связи.',
     },
     csv: {
       title: 'Список дней рождения',
-      description: 'Файл CSV из Excel, Google Таблиц или Google Контактов. Подпишите столбцы, например «ФИО» и «Дата рождения».',
+      description:
+        'Файл CSV из Excel, Google Таблиц или Google Контактов. Подпишите столбцы, например «ФИО» и «Дата рождения».',
     },
     choose: 'Выбрать файл',
     chooseAgain: 'Выбрать файл заново',
@@ -57,8 +65,10 @@ export const imports: RussianCatalog<typeof english> = {
     rejectedTitle: 'Не удалось загрузить файл',
     nothingChanged: 'В вашем круге ничего не изменилось.',
     tooLarge: 'Он больше 20 МБ.',
-    import_encoding_mismatch: 'В нём указана кодировка ANSEL, а на самом деле это %{value}. Сохраните его заново в UTF-8.',
-    import_csv_malformed: 'Строка %{value} оборвана или содержит лишнюю кавычку. Сохраните файл как CSV ещё раз.',
+    import_encoding_mismatch:
+      'В нём указана кодировка ANSEL, а на самом деле это %{value}. Сохраните его заново в UTF-8.',
+    import_csv_malformed:
+      'Строка %{value} оборвана или содержит лишнюю кавычку. Сохраните файл как CSV ещё раз.',
   },
   dateOrder: {
     title: '%{date} — это какой день?',
@@ -68,19 +78,39 @@ export const imports: RussianCatalog<typeof english> = {
   },
   review: {
     title: 'Проверьте',
-    newPersonCount: { one: '%{count} новый человек', few: '%{count} новых человека', many: '%{count} новых человек' },
+    newPersonCount: {
+      one: '%{count} новый человек',
+      few: '%{count} новых человека',
+      many: '%{count} новых человек',
+    },
     nobodyNew: 'Новых людей нет',
     nothingSavedYet: 'Пока ничего не добавлено',
     tabs: { matches: 'Уже есть?', newPeople: 'Новые', leftOut: 'Пропущено' },
     more: 'и ещё %{number}',
-    add: { one: 'Добавить %{count} человека', few: 'Добавить %{count} человека', many: 'Добавить %{count} человек' },
+    add: {
+      one: 'Добавить %{count} человека',
+      few: 'Добавить %{count} человека',
+      many: 'Добавить %{count} человек',
+    },
     update: 'Добавить новые сведения',
     startOver: 'Вернуться',
   },
   counts: {
-    added_relation_count: { one: '%{count} родственная связь', few: '%{count} родственные связи', many: '%{count} родственных связей' },
-    added_anniversary_count: { one: '%{count} дата свадьбы', few: '%{count} даты свадеб', many: '%{count} дат свадеб' },
-    updated_person_count: { one: 'Новые сведения о %{count} человеке', few: 'Новые сведения о %{count} людях', many: 'Новые сведения о %{count} людях' },
+    added_relation_count: {
+      one: '%{count} родственная связь',
+      few: '%{count} родственные связи',
+      many: '%{count} родственных связей',
+    },
+    added_anniversary_count: {
+      one: '%{count} дата свадьбы',
+      few: '%{count} даты свадеб',
+      many: '%{count} дат свадеб',
+    },
+    updated_person_count: {
+      one: 'Новые сведения о %{count} человеке',
+      few: 'Новые сведения о %{count} людях',
+      many: 'Новые сведения о %{count} людях',
+    },
   },
   match: {
     hint: 'Если это тот же человек, мы только заполним пустые поля и ничего не заменим.',
@@ -100,9 +130,21 @@ export const imports: RussianCatalog<typeof english> = {
     sources: { one: '%{count} источник', few: '%{count} источника', many: '%{count} источников' },
     places: { one: '%{count} место', few: '%{count} места', many: '%{count} мест' },
     notes: { one: '%{count} заметка', few: '%{count} заметки', many: '%{count} заметок' },
-    media: { one: '%{count} фото или документ', few: '%{count} фото и документа', many: '%{count} фото и документов' },
-    partial_wedding_dates: { one: '%{count} неполная дата свадьбы', few: '%{count} неполные даты свадеб', many: '%{count} неполных дат свадеб' },
-    other_facts: { one: '%{count} другой факт', few: '%{count} других факта', many: '%{count} других фактов' },
+    media: {
+      one: '%{count} фото или документ',
+      few: '%{count} фото и документа',
+      many: '%{count} фото и документов',
+    },
+    partial_wedding_dates: {
+      one: '%{count} неполная дата свадьбы',
+      few: '%{count} неполные даты свадеб',
+      many: '%{count} неполных дат свадеб',
+    },
+    other_facts: {
+      one: '%{count} другой факт',
+      few: '%{count} других факта',
+      many: '%{count} других фактов',
+    },
     notKept: 'Rowan этого не хранит, поэтому сберегите файл.',
     needsDay: 'Для годовщины нужны день и месяц.',
   },
@@ -131,7 +173,11 @@ export const imports: RussianCatalog<typeof english> = {
     message: 'Большой семье нужно немного времени.',
   },
   result: {
-    added: { one: 'Добавлен %{count} человек', few: 'Добавлено %{count} человека', many: 'Добавлено %{count} человек' },
+    added: {
+      one: 'Добавлен %{count} человек',
+      few: 'Добавлено %{count} человека',
+      many: 'Добавлено %{count} человек',
+    },
     updated: 'Сведения обновлены',
     seePeople: 'Посмотреть всех',
     openTree: 'Открыть древо',
@@ -139,11 +185,16 @@ export const imports: RussianCatalog<typeof english> = {
   undo: {
     action: 'Отменить импорт',
     title: 'Отменить этот импорт?',
-    message: 'Добавленные люди попадут в «Недавно удалённые». Те, кого с тех пор изменили или с кем-то связали, останутся.',
+    message:
+      'Добавленные люди попадут в «Недавно удалённые». Те, кого с тех пор изменили или с кем-то связали, останутся.',
     confirm: 'Да, отменить',
     cancel: 'Оставить',
     done: 'Импорт отменён',
-    kept: { one: 'Импорт отменён. Мы оставили %{count} изменённую запись.', few: 'Импорт отменён. Мы оставили %{count} изменённые записи.', many: 'Импорт отменён. Мы оставили %{count} изменённых записей.' },
+    kept: {
+      one: 'Импорт отменён. Мы оставили %{count} изменённую запись.',
+      few: 'Импорт отменён. Мы оставили %{count} изменённые записи.',
+      many: 'Импорт отменён. Мы оставили %{count} изменённых записей.',
+    },
   },
   export: {
     title: 'Выгрузить древо',
@@ -157,7 +208,8 @@ export const imports: RussianCatalog<typeof english> = {
     explanation: 'Даты, родственные связи и истории соберутся на одной странице.',
     submit: 'Объединить',
     confirmTitle: 'Объединить в одного человека?',
-    confirmMessage: 'Автоматически разделить их не получится. Имя и даты из второй записи 30 дней хранятся в «Недавно удалённых».',
+    confirmMessage:
+      'Автоматически разделить их не получится. Имя и даты из второй записи 30 дней хранятся в «Недавно удалённых».',
     confirm: 'Да, объединить',
     done: 'Записи объединены',
     skipped: {
@@ -168,9 +220,11 @@ export const imports: RussianCatalog<typeof english> = {
   },
   errors: {
     import_file_empty: 'Он пустой.',
-    import_file_binary: 'Это не GEDCOM и не CSV. Таблицу сохраните как CSV, а архив сначала распакуйте.',
+    import_file_binary:
+      'Это не GEDCOM и не CSV. Таблицу сохраните как CSV, а архив сначала распакуйте.',
     import_file_truncated: 'Он оборван. Выгрузите или скачайте его заново.',
-    import_header_missing: 'Это не GEDCOM, и в нём нет столбца с именами. Добавьте первую строку с заголовками «ФИО» и «Дата рождения».',
+    import_header_missing:
+      'Это не GEDCOM, и в нём нет столбца с именами. Добавьте первую строку с заголовками «ФИО» и «Дата рождения».',
     import_no_people: 'В нём нет ни одного человека.',
     import_too_many_people: 'В нём больше 20 000 человек, а это предел для одного круга.',
     import_not_found: 'Этот импорт устарел. Начните его заново.',
