@@ -15,15 +15,13 @@ type ContactItem =
   | { type: 'contact'; key: string; contact: DeviceContact; index: number; count: number };
 
 function buildGroupItems(key: ContactGroup, contacts: DeviceContact[]): ContactItem[] {
-  const rows = contacts.map(
-    (contact, index): ContactItem => ({
-      type: 'contact',
-      key: contact.id,
-      contact,
-      index,
-      count: contacts.length,
-    }),
-  );
+  const rows = contacts.map((contact, index): ContactItem => ({
+    type: 'contact',
+    key: contact.id,
+    contact,
+    index,
+    count: contacts.length,
+  }));
   return rows.length > 0 ? [{ type: 'header', key, contacts }, ...rows] : [];
 }
 

@@ -100,7 +100,11 @@ export function ContactSelection({
         )}
         ListHeaderComponent={limitedBanner || null}
         ListEmptyComponent={
-          <EmptyState icon="search-outline" tint="neutral" title={t('imports.contacts.noResults')} />
+          <EmptyState
+            icon="search-outline"
+            tint="neutral"
+            title={t('imports.contacts.noResults')}
+          />
         }
       />
     </Screen>

@@ -36,7 +36,9 @@ export function ImportReview({ preview, onBack }: ImportReviewProps): ReactEleme
   const hasChanges = personCount + updateCount > 0;
 
   function replaceMatch(changed: ImportMatchRead): void {
-    setMatches(matches.map((match) => (match.record_index === changed.record_index ? changed : match)));
+    setMatches(
+      matches.map((match) => (match.record_index === changed.record_index ? changed : match)),
+    );
   }
 
   function commitDecisions(): void {

@@ -50,7 +50,10 @@ function MergeForm({ person }: { person: Person }): ReactElement {
 
   function mergeWith(other: Person): void {
     const [kept, duplicate] = isOtherKept ? [other, person] : [person, other];
-    mergePeople.mutate({ keptId: kept.id, duplicateId: duplicate.id }, { onSuccess: handleSuccess });
+    mergePeople.mutate(
+      { keptId: kept.id, duplicateId: duplicate.id },
+      { onSuccess: handleSuccess },
+    );
   }
 
   return (
