@@ -1,0 +1,1 @@
+export { CircleSettingsScreen as default } from '@/components/circleSettings/CircleSettingsScreen';

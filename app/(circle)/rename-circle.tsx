@@ -1,0 +1,1 @@
+export { RenameCircleScreen as default } from '@/components/circleSettings/RenameCircleScreen';

@@ -1,0 +1,1 @@
+export { WhichPersonScreen as default } from '@/components/invites/WhichPersonScreen';
