@@ -4,6 +4,7 @@ from rowan.context import AppContext
 from rowan.models.date_event import DateEvent
 from rowan.models.person import Person
 from rowan.models.story import Story
+from rowan.services.imports.storage import delete_expired_previews
 from rowan.services.photo_deletion import delete_orphaned_photos
 from rowan.services.records import DELETED_RECORD_RETENTION
 from rowan.services.sessions import delete_expired_sessions
@@ -16,6 +17,7 @@ def clean_up(context: AppContext) -> None:
     with context.database.begin_write() as session:
         delete_expired_codes(session, now)
         delete_expired_sessions(session, now)
+        delete_expired_previews(session, now)
         # Relations, tags and photo rows follow by cascade.
         for model in (Story, DateEvent, Person):
             session.execute(
