@@ -1,11 +1,15 @@
 """The `rowan` command."""
 
 import logging
-from collections.abc import Callable
+import sqlite3
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from pathlib import Path
 
 import typer
 from pydantic import ValidationError
 
+from rowan.backup import BackupError, create_backup, restore_backup
 from rowan.clock import SystemClock
 from rowan.context import AppContext, create_context
 from rowan.jobs.scheduler import JOBS
@@ -43,6 +47,31 @@ def serve(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Migrate the database, serve the API and run the scheduled jobs."""
     context = load_context()
     serve_app(create_app(context), context, host, port)
+
+
+@cli.command()
+def backup(path: Path) -> None:
+    """Copy the database and photos into the new directory PATH. Safe while serving."""
+    with _exit_on_backup_error():
+        create_backup(load_settings(), path)
+    typer.echo(f"Backup written to {path}")
+
+
+@cli.command()
+def restore(path: Path) -> None:
+    """Restore the backup at PATH into a data directory that has no database."""
+    with _exit_on_backup_error():
+        restore_backup(load_settings(), path)
+    typer.echo(f"Restored {path}")
+
+
+@contextmanager
+def _exit_on_backup_error() -> Iterator[None]:
+    try:
+        yield
+    except (BackupError, OSError, sqlite3.Error) as error:
+        typer.echo(f"Error: {error}", err=True)
+        raise typer.Exit(code=1) from error
 
 
 def _add_job_command(name: str, job: Callable[[AppContext], object]) -> None:

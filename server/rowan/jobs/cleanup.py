@@ -7,6 +7,7 @@ from rowan.models.story import Story
 from rowan.services.imports.storage import delete_expired_previews
 from rowan.services.photo_deletion import delete_orphaned_photos
 from rowan.services.records import DELETED_RECORD_RETENTION
+from rowan.services.reminder_checks import delete_old_reminder_logs
 from rowan.services.sessions import delete_expired_sessions
 from rowan.services.sign_in import delete_expired_codes
 
@@ -18,6 +19,7 @@ def clean_up(context: AppContext) -> None:
         delete_expired_codes(session, now)
         delete_expired_sessions(session, now)
         delete_expired_previews(session, now)
+        delete_old_reminder_logs(session, now)
         # Relations, tags and photo rows follow by cascade.
         for model in (Story, DateEvent, Person):
             session.execute(

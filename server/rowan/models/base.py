@@ -1,7 +1,6 @@
 """The declarative base and the column types that Python annotations map to."""
 
 import json
-from dataclasses import asdict
 from datetime import UTC, datetime
 from enum import StrEnum
 from functools import lru_cache
@@ -32,13 +31,19 @@ class DateValueJson(TypeDecorator[DateValue]):
     cache_ok = True
 
     def process_bind_param(self, value: DateValue | None, dialect: Dialect) -> str | None:
-        return None if value is None else json.dumps(asdict(value))
+        return None if value is None else _format_date_value(value)
 
     def process_result_value(self, value: str | None, dialect: Dialect) -> DateValue | None:
         return None if value is None else _parse_date_value(value)
 
 
-# DateValue is immutable, and parsing dominates the load time of a large People list.
+# DateValue is immutable, and these conversions dominate a large import and a large People list.
+@lru_cache(maxsize=20_000)
+def _format_date_value(value: DateValue) -> str:
+    parts = {"year": value.year, "month": value.month, "day": value.day}
+    return json.dumps({"precision": value.precision, **parts})
+
+
 @lru_cache(maxsize=20_000)
 def _parse_date_value(text: str) -> DateValue:
     parts = json.loads(text)
