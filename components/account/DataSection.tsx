@@ -33,7 +33,11 @@ export function DataSection(): ReactElement {
           onPress={() => router.push('/delete-account')}
         />
       </ListCard>
-      <Sheet sheet={exportSheet} title={t('account.export.title')} message={t('account.export.message')}>
+      <Sheet
+        sheet={exportSheet}
+        title={t('account.export.title')}
+        message={t('account.export.message')}
+      >
         <ExportOptions />
       </Sheet>
     </Section>

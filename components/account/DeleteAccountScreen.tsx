@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Button, ConfirmSheet, ListCard, ListRow, Screen, ScreenHeader, Section, Text, useSheet } from '@/components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  ListCard,
+  ListRow,
+  Screen,
+  ScreenHeader,
+  Section,
+  Text,
+  useSheet,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useDeleteAccount } from '@/lib/queries/account';
 import { refreshCircles, useCircles } from '@/lib/queries/circles';

@@ -12,7 +12,10 @@ type LeaveCircleSheetProps = {
   onTransferOwnership: () => void;
 };
 
-export function LeaveCircleSheet({ sheet, onTransferOwnership }: LeaveCircleSheetProps): ReactElement {
+export function LeaveCircleSheet({
+  sheet,
+  onTransferOwnership,
+}: LeaveCircleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { name, role } = useActiveCircle();
   const leaveCircle = useLeaveCircle();

@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, ListCardItem, ListRow, QueryState, Screen, ScreenHeader, ScreenList, Text } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ListCardItem,
+  ListRow,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScreenList,
+  Text,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useDeletedRecords, useRestoreRecord } from '@/lib/queries/deletedRecords';
 import { showToast } from '@/lib/stores/toast';

@@ -2,7 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { getMemberName } from '@/components/members/memberName';
 import { MemberRow } from '@/components/members/MemberRow';
-import { ConfirmSheet, ListCard, QueryState, Sheet, Text, useSheet, type SheetController } from '@/components/ui';
+import {
+  ConfirmSheet,
+  ListCard,
+  QueryState,
+  Sheet,
+  Text,
+  useSheet,
+  type SheetController,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useMembers, useTransferOwnership } from '@/lib/queries/members';
 import type { MemberRead } from '@/services/api';

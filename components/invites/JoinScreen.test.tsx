@@ -21,7 +21,9 @@ it('shows the circle and the inviter', async () => {
 });
 
 it('explains an invite that is revoked while it is on screen', async () => {
-  const { api } = renderScreen(<JoinScreen token="abc" />, { api: { 'GET /invites/abc': preview } });
+  const { api } = renderScreen(<JoinScreen token="abc" />, {
+    api: { 'GET /invites/abc': preview },
+  });
   const joinButton = await screen.findByRole('button', { name: 'Join circle' });
   api.setRoutes({ 'GET /invites/abc': inviteGone, 'POST /invites/abc/accept': inviteGone });
 

@@ -15,7 +15,10 @@ export function WhichPersonScreen(): ReactElement {
   const circle = useActiveCircle();
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={circle.name} navigation="none" />}>
-      <MePersonPicker onDone={openHome} skipAction={{ label: t('common.skip'), onPress: openHome }} />
+      <MePersonPicker
+        onDone={openHome}
+        skipAction={{ label: t('common.skip'), onPress: openHome }}
+      />
     </Screen>
   );
 }

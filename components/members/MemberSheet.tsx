@@ -1,6 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmSheet, ListCard, ListRow, Sheet, SwitchRow, useSheet, type SheetController } from '@/components/ui';
+import {
+  Button,
+  ConfirmSheet,
+  ListCard,
+  ListRow,
+  Sheet,
+  SwitchRow,
+  useSheet,
+  type SheetController,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useInvites } from '@/lib/queries/invites';
 import { useChangeMemberRole, useRemoveMember } from '@/lib/queries/members';

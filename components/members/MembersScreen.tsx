@@ -2,7 +2,15 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, ListCardItem, QueryState, Screen, ScreenHeader, ScreenList, useSheet } from '@/components/ui';
+import {
+  IconButton,
+  ListCardItem,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScreenList,
+  useSheet,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useMembers } from '@/lib/queries/members';
 import { useActiveCircle } from '@/lib/session/activeCircle';
@@ -47,7 +55,9 @@ export function MembersScreen(): ReactElement {
               <ListCardItem index={index} count={members.length}>
                 <MemberRow
                   member={member}
-                  onPress={isOwner && member.role !== 'owner' ? () => openMember(member) : undefined}
+                  onPress={
+                    isOwner && member.role !== 'owner' ? () => openMember(member) : undefined
+                  }
                 />
               </ListCardItem>
             )}

@@ -3,13 +3,21 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '../support';
 import { test } from '../support/sharedCircle';
 
-test('acceptance check 11: the export holds the people, dates and stories that the user can read', async ({ page, openApp, sharedCircle: { circleId, owner, contributor } }) => {
+test('acceptance check 11: the export holds the people, dates and stories that the user can read', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner, contributor },
+}) => {
   const circlePath = `/circles/${circleId}`;
   const birth = { precision: 'day', year: 1937, month: 1, day: 11 };
   const story = { body: 'Every Sunday.', kind: 'memory' };
   await owner.api.post(`${circlePath}/people`, { first_name: 'Rose', birth });
   await owner.api.post(`${circlePath}/stories`, { ...story, title: 'Pie', visibility: 'circle' });
-  await owner.api.post(`${circlePath}/stories`, { ...story, title: 'Secret', visibility: 'private' });
+  await owner.api.post(`${circlePath}/stories`, {
+    ...story,
+    title: 'Secret',
+    visibility: 'private',
+  });
   await openApp({ user: contributor, circleId, path: '/settings' });
 
   await page.getByRole('button', { name: /^Export my data/ }).click();
@@ -26,7 +34,11 @@ test('acceptance check 11: the export holds the people, dates and stories that t
   ]);
 });
 
-test('a person is restored from Recently deleted', async ({ page, openApp, sharedCircle: { circleId, owner } }) => {
+test('a person is restored from Recently deleted', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner },
+}) => {
   const rose = await owner.api.post(`/circles/${circleId}/people`, { first_name: 'Rose' });
   await owner.api.delete(`/circles/${circleId}/people/${rose.id}`);
   await openApp({ user: owner, circleId, path: '/recently-deleted' });
@@ -37,7 +49,11 @@ test('a person is restored from Recently deleted', async ({ page, openApp, share
   expect(await owner.api.get(`/circles/${circleId}/people`)).toMatchObject([{ id: rose.id }]);
 });
 
-test('an owner is led to delete their circle, and then deletes their account', async ({ page, openApp, sharedCircle: { circleId, owner } }) => {
+test('an owner is led to delete their circle, and then deletes their account', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner },
+}) => {
   await openApp({ user: owner, circleId, path: '/delete-account' });
   await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 

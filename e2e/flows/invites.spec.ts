@@ -1,10 +1,22 @@
-import { completeProfileSetup, createCircle, createEmailAddress, expect, signInWithCode, test, type TestUser } from '../support';
+import {
+  completeProfileSetup,
+  createCircle,
+  createEmailAddress,
+  expect,
+  signInWithCode,
+  test,
+  type TestUser,
+} from '../support';
 
 async function createInvite(owner: TestUser, circleId: string) {
   return owner.api.post<{ token: string; url: string }>(`/circles/${circleId}/invites`);
 }
 
-test('acceptance check 2: an invitee joins as contributor, and a revoked link is no longer valid', async ({ page, createUser, openApp }) => {
+test('acceptance check 2: an invitee joins as contributor, and a revoked link is no longer valid', async ({
+  page,
+  createUser,
+  openApp,
+}) => {
   const owner = await createUser();
   const circleId = await createCircle(owner);
   await openApp({ user: owner, circleId, path: '/circle-settings' });
@@ -29,7 +41,11 @@ test('acceptance check 2: an invitee joins as contributor, and a revoked link is
   await expect(page.getByText('This invite is no longer valid')).toBeVisible();
 });
 
-test('an invite survives sign-in, a restart and profile setup', async ({ page, server, createUser }) => {
+test('an invite survives sign-in, a restart and profile setup', async ({
+  page,
+  server,
+  createUser,
+}) => {
   const owner = await createUser();
   const circleId = await createCircle(owner);
   const rose = await owner.api.post(`/circles/${circleId}/people`, { first_name: 'Rose' });

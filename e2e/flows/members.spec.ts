@@ -1,7 +1,11 @@
 import { expect } from '../support';
 import { test } from '../support/sharedCircle';
 
-test('acceptance check 3: a contributor can edit another member’s person only after becoming an editor', async ({ page, openApp, sharedCircle: { circleId, owner, contributor } }) => {
+test('acceptance check 3: a contributor can edit another member’s person only after becoming an editor', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner, contributor },
+}) => {
   const rose = await owner.api.post(`/circles/${circleId}/people`, { first_name: 'Rose' });
   async function editRoseAsBen() {
     await openApp({ user: contributor, circleId, path: `/person/${rose.id}` });
@@ -23,7 +27,11 @@ test('acceptance check 3: a contributor can edit another member’s person only 
   await expect(page.getByRole('heading', { name: 'Rose Walker' })).toBeVisible();
 });
 
-test('removing a member also revokes open invites', async ({ page, openApp, sharedCircle: { circleId, owner, contributor } }) => {
+test('removing a member also revokes open invites', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner, contributor },
+}) => {
   await openApp({ user: owner, circleId, path: '/members' });
 
   await page.getByRole('button', { name: 'Ben, Contributor' }).click();
@@ -36,7 +44,11 @@ test('removing a member also revokes open invites', async ({ page, openApp, shar
   expect(await owner.api.get(`/circles/${circleId}/invites`)).toEqual([]);
 });
 
-test('a removed member’s device forgets the circle', async ({ page, openApp, sharedCircle: { circleId, owner, contributor } }) => {
+test('a removed member’s device forgets the circle', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner, contributor },
+}) => {
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await owner.api.post(`/circles/${circleId}/people`, { first_name: 'Rosamund' });
   await openApp({ user: contributor, circleId, path: '/people' });
@@ -49,7 +61,11 @@ test('a removed member’s device forgets the circle', async ({ page, openApp, s
   await expect.poll(readStorage).not.toContain('Rosamund');
 });
 
-test('an owner leaves only after transferring ownership', async ({ page, openApp, sharedCircle: { circleId, owner, contributor } }) => {
+test('an owner leaves only after transferring ownership', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner, contributor },
+}) => {
   const dialog = page.getByRole('dialog');
   await openApp({ user: owner, circleId, path: '/circle-settings' });
 
@@ -65,7 +81,11 @@ test('an owner leaves only after transferring ownership', async ({ page, openApp
   expect(await contributor.api.get('/circles')).toMatchObject([{ role: 'owner', member_count: 1 }]);
 });
 
-test('the owner renames the circle', async ({ page, openApp, sharedCircle: { circleId, owner } }) => {
+test('the owner renames the circle', async ({
+  page,
+  openApp,
+  sharedCircle: { circleId, owner },
+}) => {
   await openApp({ user: owner, circleId, path: '/circle-settings' });
 
   await page.getByRole('button', { name: 'Name, Smiths' }).click();

@@ -1,7 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useActiveCircle } from '@/lib/session/activeCircle';
-import { listDeletedRecords, restoreDateEvent, restorePerson, restoreStory, type DeletedRecordRead } from '@/services/api';
+import {
+  listDeletedRecords,
+  restoreDateEvent,
+  restorePerson,
+  restoreStory,
+  type DeletedRecordRead,
+} from '@/services/api';
 
 import { circleListKey } from './circles';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -18,7 +24,10 @@ export function useDeletedRecords(): UseQueryResult<DeletedRecordRead[]> {
   });
 }
 
-async function restoreRecord(circleId: string, { id, type }: DeletedRecordRead): Promise<RestoreResult> {
+async function restoreRecord(
+  circleId: string,
+  { id, type }: DeletedRecordRead,
+): Promise<RestoreResult> {
   switch (type) {
     case 'person': {
       const { data } = await restorePerson({ path: { circle_id: circleId, person_id: id } });
