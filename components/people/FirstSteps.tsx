@@ -23,6 +23,14 @@ export function FirstSteps(): ReactElement {
       onPress: () => router.push('/import/contacts'),
     },
   ];
+  if (circle.type === 'family') {
+    steps.push({
+      title: t('people.importTree'),
+      icon: 'document-text-outline',
+      tint: 'neutral',
+      onPress: () => router.push('/import/file'),
+    });
+  }
   if (circle.role === 'owner') {
     steps.push({
       title: t(`people.invite.${circle.type}`),

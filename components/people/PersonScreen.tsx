@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PersonDatesSection } from '@/components/dates/PersonDatesSection';
+import { PersonFamily } from '@/components/relations/PersonFamily';
 import {
   ActionTile,
   Button,
@@ -73,6 +74,7 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
       <LifeDates person={person} onEdit={editPerson} />
       <QuickActions personId={person.id} />
       {person.phone ? <PhoneActions phone={person.phone} /> : null}
+      <PersonFamily person={person} />
       <PersonDatesSection personId={person.id} />
       <PersonMenu sheet={menuSheet} person={person} guardEdit={guardEdit} onEdit={editPerson} />
       <Sheet

@@ -3,6 +3,7 @@ export const people = {
   count: { one: '%{count} in your circle', other: '%{count} in your circle' },
   add: 'Add a person',
   importContacts: 'Import from contacts',
+  importTree: 'Import a family tree',
   invite: {
     family: 'Invite your family',
     friends: 'Invite your friends',

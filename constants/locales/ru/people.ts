@@ -10,6 +10,7 @@ export const people: RussianCatalog<typeof english> = {
   },
   add: 'Добавить человека',
   importContacts: 'Добавить из контактов',
+  importTree: 'Загрузить родословную',
   invite: {
     family: 'Пригласить родных',
     friends: 'Пригласить друзей',
