@@ -5,6 +5,7 @@ import { Screen } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import { AccountSection } from './AccountSection';
+import { CircleSection } from './CircleSection';
 import { ProfileCard } from './ProfileCard';
 import { RemindersSection } from './RemindersSection';
 
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <CircleHeader title={t('common.tabs.settings')} />
       <ProfileCard />
       <RemindersSection />
+      <CircleSection />
       <AccountSection />
     </Screen>
   );

@@ -53,11 +53,30 @@ test('settings', async ({ page, t, demo, openApp, capture }) => {
   await openApp({ ...demo, path: '/settings' });
   await expect(page.getByText(demo.user.email)).toBeVisible();
   await capture('settings');
-  await capture('settings-full', { height: 1500 });
+  await capture('settings-full', { height: 1800 });
 
   await page.getByText(demo.user.email).click();
   await expect(page.getByText(t('settings.profile.title'))).toBeVisible();
   await capture('profile');
+});
+
+test('settings without a circle or a reminder channel', async ({
+  page,
+  t,
+  createUser,
+  openApp,
+  capture,
+}) => {
+  await openApp({ user: await createUser({ email_on: false }), path: '/account' });
+  await expect(page.getByText(t('settings.noChannel.title'))).toBeVisible();
+  await capture('settings-no-channel');
+});
+
+test('circles that fail to load', async ({ page, t, createUser, openApp, capture }) => {
+  await page.route('**/api/circles', (route) => route.fulfill({ status: 500, json: {} }));
+  await openApp({ user: await createUser() });
+  await expect(page.getByText(t('common.failures.unexpected'))).toBeVisible();
+  await capture('circles-error');
 });
 
 test('an unknown page', async ({ page, t, capture }) => {

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: "Your family's birthdays, tree and stories, kept together.",
+  tagline: 'Your family’s birthdays, tree and stories, kept together.',
   emailLabel: 'Your e-mail',
   emailPlaceholder: 'name@example.com',
   emailInvalid: 'Enter an e-mail address, like anna@example.com.',
@@ -9,16 +9,16 @@ export const auth = {
   codeTitle: 'Check your e-mail',
   codeSentTo: 'We sent a 6-digit code to',
   codeLabel: 'Your code',
-  codeHint: "It works for 10 minutes. If you can't find it, look in your spam folder.",
+  codeHint: 'It works for 10 minutes. If you can’t find it, look in your spam folder.',
   codeIncomplete: 'Enter all 6 digits.',
   codeResent: 'A new code is on its way.',
   resend: 'Send a new code',
   resendIn: 'You can ask for a new code in %{seconds} s',
   signIn: 'Sign in',
   errors: {
-    code_wrong: "That code isn't right. Check it and try again.",
+    code_wrong: 'That code isn’t right. Check it and try again.',
     code_expired: 'That code has expired. Ask for a new one.',
     too_many_attempts: 'Too many wrong tries. Ask for a new code.',
-    email_rejected: "We couldn't deliver to this address. Please check it.",
+    email_rejected: 'We couldn’t deliver to this address. Please check it.',
   },
 };

@@ -18,6 +18,6 @@ export const circles = {
       example: 'The Smiths',
     },
     friends: { title: 'Friends', description: 'Dates and shared memories', example: 'Old friends' },
-    work: { title: 'Work', description: "Your colleagues' big days", example: 'Our team' },
+    work: { title: 'Work', description: 'Your colleagues’ big days', example: 'Our team' },
   },
 };

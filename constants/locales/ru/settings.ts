@@ -6,9 +6,14 @@ export const settings: RussianCatalog<typeof english> = {
   circle: 'Ваш круг',
   reminders: 'Напоминания',
   language: 'Язык',
+  noChannel: {
+    title: 'Так можно пропустить день рождения',
+    message: 'Напоминания не приходят ни на почту, ни в Telegram.',
+    action: 'Включить почту',
+  },
   profile: {
     title: 'Ваш профиль',
-    setupTitle: 'Знакомимся',
+    setupTitle: 'Добро пожаловать',
     nameLabel: 'Как вас зовут?',
     nameHint: 'Это имя увидят участники ваших кругов.',
     nameRequired: 'Напишите, как вас зовут.',
