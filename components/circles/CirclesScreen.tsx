@@ -45,8 +45,8 @@ export function CirclesScreen(): ReactElement {
           navigation={activeCircle ? 'back' : 'none'}
           action={
             <IconButton
-              icon="person-outline"
-              label={t('settings.account')}
+              icon="settings-outline"
+              label={t('common.tabs.settings')}
               onPress={() => router.push('/account')}
             />
           }

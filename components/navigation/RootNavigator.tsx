@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { PendingInviteRedirect } from '@/components/invites/PendingInviteRedirect';
 import { PhoneReminders } from '@/components/reminders/PhoneReminders';
 import { QueryState, Screen, ToastHost } from '@/components/ui';
 import { fontAssets } from '@/constants/fonts';
@@ -69,6 +70,7 @@ export function RootNavigator(): ReactElement | null {
           <Stack.Screen name="(auth)" />
         </Stack.Protected>
       </Stack>
+      {hasProfile && <PendingInviteRedirect />}
       {hasProfile && <PhoneReminders />}
       <ToastHost />
     </ThemeProvider>

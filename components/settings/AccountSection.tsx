@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DataSection } from '@/components/account/DataSection';
 import { ListCard, Section } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
@@ -9,11 +10,14 @@ import { SignOutButton } from './SignOutButton';
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section title={t('settings.account')} variant="label">
-      <ListCard>
-        <LanguageRow />
-      </ListCard>
+    <>
+      <Section title={t('settings.app')} variant="label">
+        <ListCard>
+          <LanguageRow />
+        </ListCard>
+      </Section>
+      <DataSection />
       <SignOutButton />
-    </Section>
+    </>
   );
 }

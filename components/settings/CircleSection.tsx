@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { HolidaysRow } from '@/components/holidays/HolidaysRow';
 import { GedcomExportRow } from '@/components/imports/GedcomExportRow';
 import { ListCard, ListRow, Section } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -19,6 +20,7 @@ export function CircleSection(): ReactElement {
           subtitle={t('circles.memberCount', { count: circle.member_count })}
           onPress={() => router.push('/members')}
         />
+        <HolidaysRow />
         <ListRow
           icon="newspaper-outline"
           tint="birthday"

@@ -1,9 +1,3 @@
-export {
-  getErrorCode,
-  getErrorStatus,
-  getFieldErrorCodes,
-  isOfflineError,
-  isTemporaryError,
-} from './apiError';
+export { getErrorCode, getErrorStatus, getFieldErrorCodes, isOfflineError } from './apiError';
 export { getErrorMessage, getFieldErrorMessages } from './errorMessages';
 export { reportError, type FormErrorTarget } from './reportError';

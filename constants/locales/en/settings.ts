@@ -1,5 +1,5 @@
 export const settings = {
-  account: 'Your account',
+  app: 'The app',
   circle: 'Your circle',
   reminders: 'Reminders',
   language: 'Language',

@@ -2,7 +2,7 @@ import type { settings as english } from '../en/settings';
 import type { RussianCatalog } from '../types';
 
 export const settings: RussianCatalog<typeof english> = {
-  account: 'Ваш аккаунт',
+  app: 'Приложение',
   circle: 'Ваш круг',
   reminders: 'Напоминания',
   language: 'Язык',
