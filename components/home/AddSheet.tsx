@@ -56,7 +56,7 @@ export function AddSheet({ sheet }: { sheet: SheetController }): ReactElement {
             title={t(`people.invite.${circle.type}`)}
             subtitle={t('home.add.inviteHint')}
             icon="link-outline"
-            onPress={createNavigator('/members')}
+            onPress={createNavigator('/circle-settings')}
           />
         )}
       </ListCard>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CircleHeader } from '@/components/circles/CircleHeader';
 import { FirstSteps } from '@/components/people/FirstSteps';
 import { AskInTimeCard } from '@/components/questions/AskInTimeCard';
+import { RecentStories } from '@/components/stories/StoryPreviews';
 import {
   EmptyState,
   FloatingButton,
@@ -83,10 +84,15 @@ export function HomeScreen(): ReactElement {
         </EmptyState>
       ) : (
         <QueryState query={occurrencesQuery} skeleton={<AgendaSkeleton />}>
-          {(occurrences) => <Agenda occurrences={occurrences} />}
+          {(occurrences) => (
+            <>
+              <Agenda occurrences={occurrences} />
+              <AskInTimeCard />
+              <RecentStories />
+            </>
+          )}
         </QueryState>
       )}
-      <AskInTimeCard />
       <AddSheet sheet={addSheet} />
     </Screen>
   );

@@ -36,7 +36,7 @@ export function FirstSteps(): ReactElement {
       title: t(`people.invite.${circle.type}`),
       icon: 'link-outline',
       tint: 'event',
-      onPress: () => router.push('/members'),
+      onPress: () => router.push('/circle-settings'),
     });
   }
   return (

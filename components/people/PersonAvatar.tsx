@@ -1,14 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Avatar } from '@/components/ui';
+import { usePhotoSource } from '@/lib/usePhotoSource';
 import { getPersonName, type PersonNames } from '@/utils/personName';
 
-export type AvatarPerson = PersonNames & { id: string; photo_id?: string | null };
+type AvatarPerson = PersonNames & { id: string; photo_id?: string | null };
 
 type PersonAvatarProps = Pick<ComponentProps<typeof Avatar>, 'size' | 'tint'> & {
   person: AvatarPerson;
 };
 
 export function PersonAvatar({ person, ...props }: PersonAvatarProps): ReactElement {
-  return <Avatar id={person.id} name={getPersonName(person)} {...props} />;
+  const source = usePhotoSource(person.photo_id, 'thumbnail');
+  return <Avatar id={person.id} name={getPersonName(person)} source={source} {...props} />;
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PersonPortrait } from '@/components/photos/PersonPortrait';
 import { ScreenTitle, Text } from '@/components/ui';
 import { useTranslation, type Translate } from '@/lib/i18n';
 import type { Person } from '@/lib/queries/people';
 import { getPersonFullName } from '@/utils/personName';
 import { capitalize, joinDetails } from '@/utils/text';
-
-import { PersonAvatar } from './PersonAvatar';
 
 function getSubtitle(person: Person, t: Translate): string {
   const { is_me, kinship_label, birth_last_name, last_name } = person;
@@ -26,9 +25,7 @@ export function PersonHeader({ person }: { person: Person }): ReactElement {
   const subtitle = getSubtitle(person, t);
   return (
     <View className="items-center">
-      <View className="rounded-full border-2 border-border p-1">
-        <PersonAvatar person={person} size={102} />
-      </View>
+      <PersonPortrait person={person} />
       <ScreenTitle className="mt-2 max-w-full text-center">{getPersonFullName(person)}</ScreenTitle>
       {subtitle ? <Text className="max-w-full text-center text-text-muted">{subtitle}</Text> : null}
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { PersonDatesSection } from '@/components/dates/PersonDatesSection';
 import { PersonFamily } from '@/components/relations/PersonFamily';
+import { PersonStories } from '@/components/stories/StoryPreviews';
 import {
   ActionTile,
   Button,
@@ -76,6 +77,7 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
       {person.phone ? <PhoneActions phone={person.phone} /> : null}
       <PersonFamily person={person} />
       <PersonDatesSection personId={person.id} />
+      <PersonStories personId={person.id} />
       <PersonMenu sheet={menuSheet} person={person} guardEdit={guardEdit} onEdit={editPerson} />
       <Sheet
         sheet={refusalSheet}

@@ -43,7 +43,14 @@ export function Avatar({ id, name, size = 46, tint, source }: AvatarProps): Reac
       >
         {getInitials(name)}
       </Text>
-      {source && <Image source={source} recyclingKey={id} alt="" style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={id}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

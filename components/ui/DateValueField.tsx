@@ -5,6 +5,7 @@ import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { formatMonth } from '@/utils/calendarDate';
 import type { DateValueDraft } from '@/utils/dateValueDraft';
+import { removeNonDigits } from '@/utils/digits';
 import { capitalize } from '@/utils/text';
 
 import { Field, type FieldProps } from './Field';
@@ -19,10 +20,6 @@ const DAY_WIDTH = 68;
 const YEAR_WIDTH = 80;
 /** The narrowest screen on which the longest month name fits between the two inputs. */
 const MIN_WIDTH_FOR_FULL_MONTH = 360;
-
-function removeNonDigits(text: string): string {
-  return text.replace(/\D/g, '');
-}
 
 type DateValueFieldProps = FieldProps & {
   value: DateValueDraft;
