@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { translators } from '@/lib/i18n';
 import type { CircleRead } from '@/services/api';
 import { renderScreen } from '@/test-support';
 import { createTestPerson } from '@/test-support/createTestPerson';
@@ -83,4 +84,10 @@ it('opens the story editor after the add sheet has closed', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'A story' }));
 
   await waitFor(() => expect(getUrl()).toBe('/story/new'));
+});
+
+it('warns a user who has no reminder channel', async () => {
+  renderScreen(<HomeScreen />, { user: { email_on: false, is_telegram_connected: false } });
+
+  expect(await screen.findByText(translators.en('settings.noChannel.title'))).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CircleHeader } from '@/components/circles/CircleHeader';
 import { FirstSteps } from '@/components/people/FirstSteps';
 import { AskInTimeCard } from '@/components/questions/AskInTimeCard';
+import { NoChannelBanner } from '@/components/settings/NoChannelBanner';
 import { RecentStories } from '@/components/stories/StoryPreviews';
 import {
   EmptyState,
@@ -78,6 +79,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       <HomeHeader />
+      <NoChannelBanner />
       {isCircleEmpty ? (
         <EmptyState title={t('home.empty.title')} message={t('home.empty.message')}>
           <FirstSteps />
