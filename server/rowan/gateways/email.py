@@ -5,9 +5,11 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from email import policy
-from email.headerregistry import Address
-from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.header import Header
+from email.mime.multipart import MIMEMultipart
+from email.mime.text import MIMEText
+from email.utils import formataddr, formatdate, make_msgid
+from uuid import uuid4
 
 import aiosmtplib
 from pydantic import NameEmail
@@ -25,8 +27,8 @@ from rowan.settings import Settings
 DEFAULT_TIMEOUT_SECONDS = 10.0
 
 # With the default line length of 78, a long List-Unsubscribe URL is encoded and stops working.
-_HEADER_POLICY = policy.SMTP.clone(max_line_length=998)
-_BODY_POLICY = policy.SMTP.clone(cte_type="7bit")
+_ASCII_POLICY = policy.compat32.clone(linesep="\r\n", max_line_length=998)
+_UTF8_POLICY = policy.SMTPUTF8.clone(max_line_length=998)
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,20 +42,22 @@ class OutgoingEmail:
 
 
 def _serialize_email(email: OutgoingEmail, sender: NameEmail) -> bytes:
-    message = EmailMessage(policy=_BODY_POLICY)
-    message.set_content(email.text)
-    message.add_alternative(email.html, subtype="html")
-    message["From"] = Address(sender.name, addr_spec=sender.email)
+    # EmailMessage parses every header that it is given, which is several times slower.
+    message = MIMEMultipart("alternative", boundary=uuid4().hex)
+    message.attach(MIMEText(email.text, "plain", "utf-8"))
+    message.attach(MIMEText(email.html, "html", "utf-8"))
+    message["From"] = formataddr((sender.name, sender.email))
     message["To"] = email.to
     # Subjects contain users' text, and a header cannot contain a line break.
-    message["Subject"] = " ".join(email.subject.split())
+    subject = " ".join(email.subject.split())
+    message["Subject"] = Header(subject, "utf-8", header_name="Subject").encode()
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender.email.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
     if email.unsubscribe_url is not None:
         message["List-Unsubscribe"] = f"<{email.unsubscribe_url}>"
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
-    return message.as_bytes(policy=_HEADER_POLICY.clone(utf8=not email.to.isascii()))
+    return message.as_bytes(policy=_ASCII_POLICY if email.to.isascii() else _UTF8_POLICY)
 
 
 def _classify_refusal(error: aiosmtplib.SMTPResponseException) -> DeliveryError:

@@ -1,12 +1,11 @@
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from rowan.context import AppContext
 from rowan.domain.channels import ReminderChannel
-from rowan.domain.rules import Rule
 from rowan.gateways.email import EmailConnection
 from rowan.models.reminder_log import ReminderLog
 from rowan.models.user import User
@@ -15,7 +14,7 @@ from rowan.services.delivery import Dispatcher, fail_stale_deliveries
 from rowan.services.due_reminders import (
     DueMessage,
     ReminderKey,
-    find_upcoming_rules,
+    build_candidate_criterion,
     load_due_messages,
 )
 from rowan.services.reminder_messages import (
@@ -32,16 +31,27 @@ USER_BATCH_SIZE = 200
 def send_reminders(context: AppContext) -> None:
     """Send the reminders that are due and unsent. Safe beside another run."""
     now = context.clock.now()
+    time_zones_by_date = _find_time_zones_to_check(context, now)
+    if not time_zones_by_date:
+        return
+
     with context.database.begin_write() as session:
         fail_stale_deliveries(session, ReminderLog, now)
-        reminder_checks.reset_checks_after_changes(session)
-    with context.database.begin_read() as session:
-        user_ids_by_date = reminder_checks.find_unchecked_user_ids(session, now)
-
     with context.email_gateway.open_connection() as email_connection:
         run = _ReminderRun(context, email_connection)
-        for send_date, user_ids in user_ids_by_date.items():
-            run.remind_users(user_ids, send_date)
+        for send_date, time_zones in time_zones_by_date.items():
+            run.remind_users(time_zones, send_date)
+
+
+def _find_time_zones_to_check(context: AppContext, now: datetime) -> dict[date, set[str]]:
+    """Take the write lock only if something has changed since the last run."""
+    with context.database.begin_read() as session:
+        if not reminder_checks.has_changes(session):
+            return reminder_checks.find_unchecked_time_zones(session, now)
+    with context.database.begin_write() as session:
+        reminder_checks.reset_checks_after_changes(session)
+    with context.database.begin_read() as session:
+        return reminder_checks.find_unchecked_time_zones(session, now)
 
 
 class _ReminderRun:
@@ -50,19 +60,29 @@ class _ReminderRun:
         self._email_connection = email_connection
         self._dispatchers = {channel: Dispatcher(context) for channel in ReminderChannel}
 
-    def remind_users(self, user_ids: Sequence[UUID], send_date: date) -> None:
-        with self._context.database.begin_read() as session:
-            rules = find_upcoming_rules(session, send_date)
+    def remind_users(self, time_zones: set[str], send_date: date) -> None:
+        database = self._context.database
+        is_unchecked = reminder_checks.is_unchecked(time_zones, send_date)
+        with database.begin_read() as session:
+            is_candidate = build_candidate_criterion(session, send_date)
+        with database.begin_write() as session:
+            has_candidate = reminder_checks.is_member_with_event(is_candidate)
+            reminder_checks.mark_users_checked(session, send_date, is_unchecked, ~has_candidate)
+        with database.begin_read() as session:
+            user_ids = reminder_checks.list_user_ids(session, is_unchecked)
+
         for start in range(0, len(user_ids), USER_BATCH_SIZE):
             if self._context.shutdown_requested.is_set():
                 return
-            self._remind_batch(user_ids[start : start + USER_BATCH_SIZE], send_date, rules)
+            self._remind_batch(user_ids[start : start + USER_BATCH_SIZE], send_date, is_candidate)
 
-    def _remind_batch(self, user_ids: Sequence[UUID], send_date: date, rules: list[Rule]) -> None:
+    def _remind_batch(
+        self, user_ids: Sequence[UUID], send_date: date, is_candidate: ColumnElement[bool]
+    ) -> None:
         context = self._context
         with context.database.begin_read() as session:
             users = session.scalars(select(User).where(User.id.in_(user_ids))).all()
-            messages = load_due_messages(session, context.settings, users, send_date, rules)
+            messages = load_due_messages(session, context.settings, users, send_date, is_candidate)
 
         # A user with an unsettled item stays unchecked, so the next run retries it.
         unsettled_user_ids = set()
@@ -73,7 +93,7 @@ class _ReminderRun:
 
         settled_user_ids = [user_id for user_id in user_ids if user_id not in unsettled_user_ids]
         with context.database.begin_write() as session:
-            reminder_checks.mark_users_checked(session, settled_user_ids, send_date)
+            reminder_checks.mark_users_checked(session, send_date, User.id.in_(settled_user_ids))
 
     def _deliver_items(self, message: DueMessage, keys: list[ReminderKey]) -> bool:
         logs = [ReminderLog(**key._asdict()) for key in keys]

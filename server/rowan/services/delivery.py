@@ -9,7 +9,7 @@ from collections.abc import Callable, Sequence
 from datetime import datetime, timedelta
 from typing import TypeVar
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, class_mapper
 
@@ -20,6 +20,8 @@ from rowan.models.delivery import DeliveryState, DeliveryStatus
 RETRY_DELAYS = (timedelta(minutes=15), timedelta(hours=2), timedelta(hours=6))
 # Far longer than one send, and shorter than the interval between two runs.
 STALE_CLAIM_AGE = timedelta(minutes=10)
+# Row rules do not concern delivery rows, and attaching them is a large part of a claim's cost.
+_NO_ROW_RULES = {"include_deleted": True, "include_private": True}
 
 Row = TypeVar("Row", bound=DeliveryState)
 
@@ -73,7 +75,7 @@ class Dispatcher:
         claimed_rows, unclaimed_rows = [], []
         with self._context.database.begin_write() as session:
             for row in rows:
-                stored_row = session.scalar(select(type(row)).filter_by(**_get_key(row)))
+                stored_row = session.get(type(row), _get_key(row), execution_options=_NO_ROW_RULES)
                 if stored_row is None:
                     _mark_pending(row, attempts=1, now=now)
                     session.add(row)
@@ -105,7 +107,7 @@ class Dispatcher:
                 if isinstance(error, TemporaryDeliveryError) and row.attempts <= len(RETRY_DELAYS):
                     row.next_attempt_at = self._run_time + RETRY_DELAYS[row.attempts - 1]
                 # Unlike a flush, this tolerates a row that was deleted during the send.
-                session.execute(
+                session.connection().execute(
                     update(type(row))
                     .filter_by(**_get_key(row))
                     .values(status=row.status, next_attempt_at=row.next_attempt_at)

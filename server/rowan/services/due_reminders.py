@@ -6,12 +6,12 @@ from datetime import date, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.orm import Session
 
 from rowan.domain.channels import ReminderChannel
-from rowan.domain.occurrences import MAX_OFFSET_DAYS
-from rowan.domain.rules import Rule
+from rowan.domain.occurrences import DEFAULT_OFFSETS_DAYS, MAX_OFFSET_DAYS
+from rowan.domain.recurrence import compute_dates_between
 from rowan.domain.send_time import get_due_offset
 from rowan.models.date_event import DateEvent
 from rowan.models.reminder_log import ReminderLog
@@ -56,9 +56,22 @@ def list_enabled_channels(user: User, settings: Settings) -> list[ReminderChanne
     return channels
 
 
-def find_upcoming_rules(session: Session, send_date: date) -> list[Rule]:
-    """Return the stored rules that can have a reminder due on `send_date`."""
-    return find_rules_occurring_between(session, send_date, send_date + LOOKAHEAD)
+def build_candidate_criterion(session: Session, send_date: date) -> ColumnElement[bool]:
+    """Match a small superset of the DateEvents that have a reminder due on `send_date`."""
+    upcoming_rules = find_rules_occurring_between(session, send_date, send_date + LOOKAHEAD)
+    default_to_date = send_date + timedelta(days=max(DEFAULT_OFFSETS_DAYS))
+    imminent_rules = [
+        rule for rule in upcoming_rules if compute_dates_between(rule, send_date, default_to_date)
+    ]
+    # Most events are all-day with the default offsets, and matter only in their last days.
+    return and_(
+        DateEvent.rule.in_(upcoming_rules),
+        or_(
+            DateEvent.rule.in_(imminent_rules),
+            DateEvent.offsets_days != list(DEFAULT_OFFSETS_DAYS),
+            DateEvent.start_time.is_not(None),
+        ),
+    )
 
 
 def load_due_messages(
@@ -66,11 +79,11 @@ def load_due_messages(
     settings: Settings,
     users: Sequence[User],
     send_date: date,
-    upcoming_rules: list[Rule],
+    candidate_criterion: ColumnElement[bool],
 ) -> list[DueMessage]:
     """Return the messages with items that are due on `send_date` and not yet settled."""
     items_by_user = load_member_occurrences(
-        session, users, send_date, send_date + LOOKAHEAD, DateEvent.rule.in_(upcoming_rules)
+        session, users, send_date, send_date + LOOKAHEAD, candidate_criterion
     )
     settled_keys = _load_settled_keys(session, [user.id for user in users], send_date)
     labels = KinshipLabelCache(session)

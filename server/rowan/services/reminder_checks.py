@@ -10,7 +10,7 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, union, update
+from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select, union, update
 from sqlalchemy.orm import Session
 
 from rowan.domain.send_time import get_send_date
@@ -20,6 +20,20 @@ from rowan.models.reminder_log import ReminderLog
 from rowan.models.user import User
 
 REMINDER_LOG_RETENTION = timedelta(days=60)
+
+# An idle run executes only these two statements.
+_SELECT_HAS_CHANGES = select(
+    or_(*(exists().where(model.has_reminder_changes) for model in (User, Membership, DateEvent)))
+).execution_options(include_deleted=True, include_private=True)
+_SELECT_CHECK_STATES = (
+    select(User.time_zone, User.reminders_checked_on)
+    .distinct()
+    .execution_options(include_deleted=True, include_private=True)
+)
+
+
+def has_changes(session: Session) -> bool:
+    return bool(session.scalar(_SELECT_HAS_CHANGES))
 
 
 def reset_checks_after_changes(session: Session) -> None:
@@ -45,36 +59,39 @@ def reset_checks_after_changes(session: Session) -> None:
         )
 
 
-def find_unchecked_user_ids(session: Session, now: datetime) -> dict[date, Sequence[UUID]]:
-    """Group by local date the unchecked users for whom it is 09:00 or later."""
-    time_zones_by_date: defaultdict[date, list[str]] = defaultdict(list)
-    for time_zone in session.scalars(select(User.time_zone).distinct()):
+def find_unchecked_time_zones(session: Session, now: datetime) -> dict[date, set[str]]:
+    """Group by local date the zones where it is 09:00 or later and a user is unchecked."""
+    time_zones_by_date: defaultdict[date, set[str]] = defaultdict(set)
+    for time_zone, checked_on in session.execute(_SELECT_CHECK_STATES):
         send_date = get_send_date(now, time_zone)
-        if send_date is not None:
-            time_zones_by_date[send_date].append(time_zone)
+        if send_date is not None and send_date != checked_on:
+            time_zones_by_date[send_date].add(time_zone)
+    return time_zones_by_date
 
-    # Members of one circle become adjacent, so that a batch loads the circle's events once.
-    first_circle_id = (
-        select(func.min(Membership.circle_id))
-        .where(Membership.user_id == User.id)
-        .scalar_subquery()
+
+def is_unchecked(time_zones: set[str], send_date: date) -> ColumnElement[bool]:
+    return and_(
+        User.time_zone.in_(time_zones), User.reminders_checked_on.is_distinct_from(send_date)
     )
-    user_ids_by_date = {
-        send_date: session.scalars(
-            select(User.id)
-            .where(User.time_zone.in_(time_zones))
-            .where(User.reminders_checked_on.is_distinct_from(send_date))
-            .order_by(first_circle_id)
-        ).all()
-        for send_date, time_zones in time_zones_by_date.items()
-    }
-    return {send_date: user_ids for send_date, user_ids in user_ids_by_date.items() if user_ids}
 
 
-def mark_users_checked(session: Session, user_ids: Sequence[UUID], send_date: date) -> None:
+def is_member_with_event(event_criterion: ColumnElement[bool]) -> ColumnElement[bool]:
+    """The user belongs to a circle with a DateEvent that matches `event_criterion`."""
+    circle_ids = select(DateEvent.circle_id).where(event_criterion)
+    return User.id.in_(select(Membership.user_id).where(Membership.circle_id.in_(circle_ids)))
+
+
+def list_user_ids(session: Session, *criteria: ColumnElement[bool]) -> Sequence[UUID]:
+    """Members of one circle are adjacent, so that a batch loads the circle's events once."""
+    first_circle_id = select(func.min(Membership.circle_id)).where(Membership.user_id == User.id)
+    statement = select(User.id).where(*criteria).order_by(first_circle_id.scalar_subquery())
+    return session.scalars(statement).all()
+
+
+def mark_users_checked(session: Session, send_date: date, *criteria: ColumnElement[bool]) -> None:
     session.execute(
         update(User)
-        .where(User.id.in_(user_ids))
+        .where(*criteria)
         # Assigning the flag to itself keeps this update from counting as a change.
         .values(reminders_checked_on=send_date, has_reminder_changes=User.has_reminder_changes)
         .execution_options(synchronize_session=False)

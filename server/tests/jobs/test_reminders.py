@@ -254,3 +254,16 @@ def test_logs_are_kept_for_60_days_after_the_occurrence(
         delete_old_reminder_logs(session, clock.now())
 
     assert len(list_log_states(context)) == expected_row_count
+
+
+def test_timed_event_is_reminded_on_its_date_in_the_members_zone(
+    run_at, smtp_sink, owner, circle_path, add_member
+):
+    alex = add_member("alex", time_zone="America/Los_Angeles")
+    create_picnic(owner, circle_path, "2027-01-15", start_time="07:00", duration_min=30)
+
+    run_at(2027, 1, 11, 17)
+
+    [email] = smtp_sink.messages
+    assert email.to == alex.email
+    assert "In 3 days: Picnic\n23:00–23:30 · Thursday 14 January" in email.text
