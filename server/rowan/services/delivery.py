@@ -52,7 +52,7 @@ class Dispatcher:
         `rows` are new instances with only their primary key set. Returns True if all are settled,
         or False if a later run must call again. The caller must hold no write transaction.
         """
-        # Unclaimed rows spend no attempt, so an outage of any length only delays them.
+        # Unclaimed rows spend no attempt, so a long outage does not exhaust their retries.
         if not self._is_channel_available or self._context.shutdown_requested.is_set():
             return False
 
