@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { TreeEdge } from '@/utils/treeLayout';
+import { groupBy } from '@/utils/treeLayout/collections';
 import { buildEdgePath } from '@/utils/treeLayout/edgePath';
 import { doesEdgeCross, TILE_SIZE } from '@/utils/treeLayout/tiles';
 
@@ -43,8 +44,12 @@ export const EdgeTile = memo(function EdgeTile(props: EdgeTileProps): ReactEleme
       }}
     >
       <Svg width={size} height={size} viewBox={`${x} ${y} ${viewBoxSize} ${viewBoxSize}`}>
-        {tileEdges.map(({ kind, points }, edgeIndex) => (
-          <EdgeLine key={edgeIndex} kind={kind} path={buildEdgePath(points)} />
+        {[...groupBy(tileEdges, ({ kind }) => kind)].map(([kind, group]) => (
+          <EdgeLine
+            key={kind}
+            kind={kind}
+            path={group.map(({ points }) => buildEdgePath(points)).join('')}
+          />
         ))}
       </Svg>
     </View>

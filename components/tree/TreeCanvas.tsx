@@ -14,6 +14,7 @@ import { BranchButton } from './BranchButton';
 import { DotGrid } from './DotGrid';
 import { EdgeTile } from './EdgeTile';
 import { PersonCard, PlaceholderCard, type CardActions } from './PersonCard';
+import { Toolbar } from './Toolbar';
 import { useTreeCamera, type CameraTarget } from './useTreeCamera';
 
 const ZOOM_STEP = 1.4;
@@ -84,21 +85,21 @@ function MeasuredCanvas(props: TreeCanvasProps & { viewport: Size }): ReactEleme
         </View>
       </GestureDetector>
       {layout.cards.length > 1 && (
-        <View className="absolute bottom-4 right-5 rounded-full border border-border bg-surface">
-          <IconButton
-            icon="add"
-            variant="plain"
-            label={t('tree.controls.zoomIn')}
-            onPress={() => zoomBy(ZOOM_STEP)}
-          />
-          <View className="mx-2.5 h-px bg-border" />
+        <Toolbar side="right">
           <IconButton
             icon="remove"
             variant="plain"
             label={t('tree.controls.zoomOut')}
             onPress={() => zoomBy(1 / ZOOM_STEP)}
           />
-        </View>
+
+          <IconButton
+            icon="add"
+            variant="plain"
+            label={t('tree.controls.zoomIn')}
+            onPress={() => zoomBy(ZOOM_STEP)}
+          />
+        </Toolbar>
       )}
     </>
   );

@@ -7,6 +7,7 @@ import type { Person } from '@/lib/queries/people';
 
 import { LegendSheet } from './LegendSheet';
 import { PeopleSheet } from './PeopleSheet';
+import { Toolbar } from './Toolbar';
 
 type TreeControlsProps = {
   isList: boolean;
@@ -26,7 +27,7 @@ export function TreeControls(props: TreeControlsProps): ReactElement {
   return (
     <>
       {props.hasViewControls && (
-        <View className="absolute bottom-4 left-5 flex-row rounded-full border border-border bg-surface">
+        <Toolbar side="left">
           <IconButton
             icon="locate-outline"
             variant="plain"
@@ -45,7 +46,7 @@ export function TreeControls(props: TreeControlsProps): ReactElement {
             label={t('tree.legend.title')}
             onPress={legendSheet.open}
           />
-        </View>
+        </Toolbar>
       )}
       {unlinkedPeople.length > 0 && (
         <View className="absolute right-5 top-1">

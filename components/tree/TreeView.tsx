@@ -66,7 +66,11 @@ export function TreeView({ family, focus }: TreeViewProps): ReactElement {
 
   const headerActions = (
     <View className="flex-row gap-2">
-      <IconButton icon="search" label={t('tree.controls.search')} onPress={searchSheet.open} />
+      <IconButton
+        icon="search-outline"
+        label={t('tree.controls.search')}
+        onPress={searchSheet.open}
+      />
       <IconButton
         icon="person-add-outline"
         label={t('tree.menu.addRelative')}

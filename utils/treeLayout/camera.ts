@@ -6,6 +6,8 @@ export const MIN_SCALE = 0.3;
 export const MAX_SCALE = 2;
 /** Names stay easy to read down to this scale. */
 const READABLE_SCALE = 0.85;
+/** A tree that fits at this scale is shown whole. */
+const MIN_FITTING_SCALE = 0.75;
 
 export function clampValue(value: number, [min, max]: [number, number]): number {
   'worklet';
@@ -32,7 +34,7 @@ export function zoomCamera(camera: Camera, factor: number, anchor: Point): Camer
 
 export function computeDefaultScale(tree: Size, viewport: Size): number {
   const fittingScale = Math.min(viewport.width / tree.width, viewport.height / tree.height);
-  return clampValue(fittingScale, [READABLE_SCALE, 1]);
+  return fittingScale >= MIN_FITTING_SCALE ? Math.min(fittingScale, 1) : READABLE_SCALE;
 }
 
 /** Centres `card`, as far as that leaves no empty space beyond the tree's edges. */

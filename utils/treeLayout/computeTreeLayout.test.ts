@@ -74,6 +74,12 @@ describe('computeTreeLayout', () => {
     ]);
   });
 
+  it('keeps the parents of many children above the focused one', () => {
+    const layout = computeTreeLayout(buildIndex(linkParents(['mum'], manyChildren)), 'child0');
+
+    expect(getCard(layout, 'mum').x - getCard(layout, 'child0').x).toBe(64);
+  });
+
   it('orders siblings by birth', () => {
     const relations = linkParents(['mum'], ['me', 'youngest', 'oldest']);
     const index = buildIndex(relations, { me: 1990, youngest: 1995, oldest: 1985 });

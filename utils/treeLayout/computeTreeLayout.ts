@@ -1,7 +1,7 @@
 import { assignRows } from './assignRows';
 import { buildBlocks } from './buildBlocks';
 import { getRequired } from './collections';
-import { CARD_HEIGHT, CARD_WIDTH, TREE_PADDING } from './dimensions';
+import { CARD_HEIGHT, CARD_WIDTH, HORIZONTAL_PADDING, VERTICAL_PADDING } from './dimensions';
 import type { FamilyIndex } from './FamilyIndex';
 import { getNodeCentreX, getRowTop } from './geometry';
 import { groupPartners } from './groupPartners';
@@ -20,8 +20,8 @@ export function computeTreeLayout(
   const visibleIds = selectVisibleIds(index, focusId, expandedBranches);
   const rows = assignRows(index, groupPartners(index, visibleIds));
   const graph = buildBlocks(index, rows);
-  const orderedBlocks = orderBlocks(index, getRequired(graph.nodes, focusId), graph.blocks);
-  positionBlocks(orderedBlocks, graph.families);
+  const focus = getRequired(graph.nodes, focusId);
+  positionBlocks(orderBlocks(index, focus, graph.blocks), graph.families, focus);
 
   const cards = [...graph.nodes.values()].map((node) => ({
     personId: node.id,
@@ -35,7 +35,7 @@ export function computeTreeLayout(
     cards,
     edges: routeEdges(index, graph),
     collapsedBranches: findCollapsedBranches(index, visibleIds),
-    width: Math.max(...cards.map(({ x }) => x)) + CARD_WIDTH + TREE_PADDING,
-    height: Math.max(...cards.map(({ y }) => y)) + CARD_HEIGHT + TREE_PADDING,
+    width: Math.max(...cards.map(({ x }) => x)) + CARD_WIDTH + HORIZONTAL_PADDING,
+    height: Math.max(...cards.map(({ y }) => y)) + CARD_HEIGHT + VERTICAL_PADDING,
   };
 }

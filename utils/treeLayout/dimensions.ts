@@ -8,5 +8,6 @@ export const FAMILY_GAP = 40;
 export const ROW_GAP = 60;
 export const ROW_PITCH = CARD_HEIGHT + ROW_GAP;
 
-/** The margin around the whole tree, which holds the outermost "+N" buttons. */
-export const TREE_PADDING = 48;
+export const HORIZONTAL_PADDING = 16;
+/** Holds the "+N" buttons of the top and bottom rows. */
+export const VERTICAL_PADDING = 52;

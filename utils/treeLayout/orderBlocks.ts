@@ -1,5 +1,5 @@
 import type { FamilyIndex } from './FamilyIndex';
-import { getBlockWidth, getNodeIndex, getStemX } from './geometry';
+import { getBlockWidth, getNodeIndex, getStemX, listParentFamilies } from './geometry';
 import type { Block, LayoutNode } from './types';
 
 type Side = 'left' | 'right';
@@ -76,7 +76,8 @@ class BlockWalker {
       this.moveToSide(child, childIndex < middleIndex ? 'right' : 'left');
       return this.addAncestors(child.block, this.orderDescendants(child.block), getSideOf(child));
     });
-    return [...branches.slice(0, middleIndex), [block], ...branches.slice(middleIndex)].flat();
+    branches.splice(middleIndex, 0, [block]);
+    return branches.flat();
   }
 
   /** Marks all children before any is walked, so that no other branch takes a sibling away. */
@@ -115,9 +116,7 @@ class BlockWalker {
   }
 
   private findParentBlocks(node: LayoutNode): Block[] {
-    const parentBlocks = node.block.parentFamilies
-      .filter((family) => family.children.some((child) => child.node === node))
-      .map((family) => family.block);
+    const parentBlocks = listParentFamilies(node).map((family) => family.block);
     return [...new Set(parentBlocks)].filter((block) => !this.visitedBlocks.has(block));
   }
 

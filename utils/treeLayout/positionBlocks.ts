@@ -1,14 +1,19 @@
-import { appendToGroup, computeMidpoint, groupBy } from './collections';
-import { FAMILY_GAP, SIBLING_GAP, TREE_PADDING } from './dimensions';
-import { getBlockWidth, getNodeCentreX, getStemX } from './geometry';
-import type { Block, Family } from './types';
+import {
+  createAlignments,
+  measureDistanceToMiddle,
+  measureError,
+  type Alignment,
+} from './alignments';
+import { appendToGroup, groupBy } from './collections';
+import { FAMILY_GAP, HORIZONTAL_PADDING, SIBLING_GAP } from './dimensions';
+import { getBlockWidth } from './geometry';
+import type { Block, Family, LayoutNode } from './types';
 
-const SWEEP_COUNT = 16;
-/** The weight of a block that has nothing to align with, so that it yields to its neighbours. */
-const IDLE_WEIGHT = 0.02;
-
-/** A family is aligned when `parents.x + offset` is midway between its outer children's `x`. */
-type Alignment = { parents: Block; firstChild: Block; lastChild: Block; offset: number };
+const SWEEP_COUNT = 12;
+/** The share of its distance to the middle sibling that a child moves in each sweep, which closes gaps. */
+const COMPACTION_RATE = 0.15;
+/** How weakly a block holds its position, so that one with no alignment yields to its neighbours. */
+const IDLE_WEIGHT = 0.001;
 
 type Slot = {
   block: Block;
@@ -25,14 +30,18 @@ type Cluster = { slotCount: number; weight: number; shift: number };
  * Sets each block's `x`, keeping the order of each row. Sweeps alternate between centring children
  * under their parents and parents over their children.
  */
-export function positionBlocks(orderedBlocks: Block[], families: Family[]): void {
+export function positionBlocks(
+  orderedBlocks: Block[],
+  families: Family[],
+  focus: LayoutNode,
+): void {
   const blockRows = [...groupBy(orderedBlocks, ({ row }) => row)].sort(([a], [b]) => a - b);
   blockRows.forEach(([, blocks]) => packRow(blocks));
 
   const alignmentsByChild = new Map<Block, Alignment[]>();
   const alignmentsByParent = new Map<Block, Alignment[]>();
-  for (const family of families) {
-    const alignment = createAlignment(family);
+  for (const alignment of createAlignments(families, focus)) {
+    const { family } = alignment;
     appendToGroup(alignmentsByParent, family.block, alignment);
     family.children.forEach(({ node }) => appendToGroup(alignmentsByChild, node.block, alignment));
   }
@@ -53,7 +62,7 @@ export function positionBlocks(orderedBlocks: Block[], families: Family[]): void
 
   const left = Math.min(...orderedBlocks.map(({ x }) => x));
   for (const block of orderedBlocks) {
-    block.x = Math.round(block.x - left) + TREE_PADDING;
+    block.x = Math.round(block.x - left) + HORIZONTAL_PADDING;
   }
 }
 
@@ -63,21 +72,6 @@ function packRow(blocks: Block[]): void {
     const areSiblings = left.parentFamilies.some((family) => right.parentFamilies.includes(family));
     right.x = left.x + getBlockWidth(left) + (areSiblings ? SIBLING_GAP : FAMILY_GAP);
   }
-}
-
-function createAlignment(family: Family): Alignment {
-  const children = family.children.map(({ node }) => node);
-  children.sort((a, b) => getNodeCentreX(a) - getNodeCentreX(b));
-  const outerChildren = [children[0], children[children.length - 1]];
-  const childOffset = computeMidpoint(
-    outerChildren.map((node) => getNodeCentreX(node) - node.block.x),
-  );
-  return {
-    parents: family.block,
-    firstChild: outerChildren[0].block,
-    lastChild: outerChildren[1].block,
-    offset: getStemX(family) - family.block.x - childOffset,
-  };
 }
 
 /** Moves blocks as near to alignment as their gaps allow (the pool adjacent violators algorithm). */
@@ -102,13 +96,20 @@ function shiftRow(row: Slot[], target: 'parents' | 'children'): void {
 
 function createCluster(slot: Slot, target: 'parents' | 'children'): Cluster {
   const alignments = target === 'parents' ? slot.withParents : slot.withChildren;
-  const weight = alignments.length || IDLE_WEIGHT;
-  let totalError = 0;
-  for (const { parents, firstChild, lastChild, offset } of alignments) {
-    totalError += parents.x + offset - (firstChild.x + lastChild.x) / 2;
+  const currentShift = slot.block.x - slot.packedX;
+  const cluster = { slotCount: 1, weight: IDLE_WEIGHT, shift: currentShift };
+  for (const alignment of alignments) {
+    const correction =
+      target === 'parents'
+        ? measureError(alignment) + COMPACTION_RATE * measureDistanceToMiddle(alignment, slot.block)
+        : -measureError(alignment);
+    mergeCluster(cluster, {
+      slotCount: 0,
+      weight: alignment.weight,
+      shift: currentShift + correction,
+    });
   }
-  const correction = (target === 'parents' ? totalError : -totalError) / weight;
-  return { slotCount: 1, weight, shift: slot.block.x - slot.packedX + correction };
+  return cluster;
 }
 
 function mergeCluster(cluster: Cluster, other: Cluster): void {

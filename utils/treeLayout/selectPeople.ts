@@ -43,9 +43,15 @@ export function findCollapsedBranches(
 ): CollapsedBranch[] {
   const branches: CollapsedBranch[] = [];
   const countedIds = new Set<string>();
+  const isVisible = (id: string): boolean => visibleIds.has(id);
   for (const personId of visibleIds) {
     for (const direction of DIRECTIONS) {
-      if (direction === 'up' && index.getParentIds(personId).some((id) => visibleIds.has(id))) {
+      const isOpen =
+        direction === 'up'
+          ? index.getParentIds(personId).every(isVisible)
+          : index.getChildIds(personId).every(isVisible) &&
+            index.getPartnerIds(personId).every(isVisible);
+      if (isOpen) {
         continue;
       }
       const hiddenIds = listBranchIds(index, { personId, direction }).filter(

@@ -45,7 +45,7 @@ export const tree = {
   firstRelative: 'Who shall we add first?',
   me: {
     title: 'Which person are you?',
-    message: 'Then Rowan can call everyone what you do: mum, cousin, grandson.',
+    message: 'Pick yourself, and everyone gets the name you call them: mum, cousin, grandson.',
     plainMessage: "Then you won't be reminded of your own birthday.",
     emptyTitle: 'Your tree starts with you',
     emptyMessage: 'Add yourself, then your parents, partner and children.',
