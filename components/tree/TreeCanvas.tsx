@@ -30,16 +30,20 @@ type TreeCanvasProps = CardActions & {
 function MeasuredCanvas(props: TreeCanvasProps & { viewport: Size }): ReactElement {
   const { family, layout, focusId, target, viewport, onPress, onLongPress, onExpand } = props;
   const { t } = useTranslation();
-  const { gesture, style, tileRange, zoomBy, wasDragged } = useTreeCamera(layout, viewport, target);
+  const { gesture, style, tileRange, zoomBy, consumeDrag } = useTreeCamera(
+    layout,
+    viewport,
+    target,
+  );
 
   // A card follows the pointer during a drag, so its release would otherwise count as a press.
   const handlePress = useCallback(
     (personId: string) => {
-      if (!wasDragged()) {
+      if (!consumeDrag()) {
         onPress(personId);
       }
     },
-    [onPress, wasDragged],
+    [onPress, consumeDrag],
   );
 
   function renderCard(card: TreeCard): ReactElement {

@@ -30,8 +30,8 @@ type TreeCamera = {
   style: AnimatedStyle<ViewStyle>;
   tileRange: TileRange;
   zoomBy: (factor: number) => void;
-  /** Whether the current touch has moved the tree, which makes it no tap. */
-  wasDragged: () => boolean;
+  /** Returns whether the last touch moved the tree, and forgets it. */
+  consumeDrag: () => boolean;
 };
 
 function findCard({ cards }: TreeLayout, { personId }: CameraTarget): TreeCard {
@@ -120,7 +120,13 @@ export function useTreeCamera(
     return Gesture.Simultaneous(pan, pinch);
   }, [x, y, scale, isDragged, width, height, viewport]);
 
-  const wasDragged = useCallback(() => isDragged.get(), [isDragged]);
+  const consumeDrag = useCallback(() => {
+    const wasDragged = isDragged.get();
+    // A screen reader presses without a touch, which would otherwise reset the flag.
+    isDragged.set(false);
+    return wasDragged;
+  }, [isDragged]);
+
   const style = useAnimatedStyle(() => ({
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
@@ -131,6 +137,6 @@ export function useTreeCamera(
     tileRange,
     zoomBy: (factor) =>
       animateTo(zoomCamera(getCamera(), factor, { x: viewport.width / 2, y: viewport.height / 2 })),
-    wasDragged,
+    consumeDrag,
   };
 }

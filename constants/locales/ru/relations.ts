@@ -30,7 +30,7 @@ export const relations: RussianCatalog<typeof english> = {
     partnerQualifier: 'Они женаты?',
     secondParent: { parent: 'Кто супруг или супруга?', child: 'Кто второй родитель?' },
     noSecondParent: 'Кто-то другой',
-    alsoParentOf: 'Кто ещё из детей — общий?',
+    alsoParentOf: 'Отметьте его или её детей',
     sharedParents: 'Кто из родителей общий?',
     sharedParentRequired: 'Выберите хотя бы одного родителя.',
     placeholderHint: 'Маму и папу можно добавить позже — на древе для них останется место.',
