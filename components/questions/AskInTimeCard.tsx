@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { getPersonName } from '@/utils/personName';
+import { getPersonShortName } from '@/utils/personName';
 import { joinDetails } from '@/utils/text';
 
 import { QuestionCard } from './QuestionCard';
@@ -27,7 +27,7 @@ export function AskInTimeCard(): ReactElement | null {
   const { person } = elder;
   const label = person.is_me
     ? t('questions.forYou')
-    : joinDetails([getPersonName(person), person.kinship_label]);
+    : joinDetails([getPersonShortName(person), person.kinship_label]);
   return (
     <Section
       title={t('questions.title')}

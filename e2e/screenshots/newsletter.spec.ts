@@ -6,8 +6,16 @@ const LONG_NAME = 'Wilhelmina-Апполинария Featherstonehaugh-Прео�
 
 test('Ask in time', async ({ page, t, demo, openApp, capture }) => {
   await openApp({ ...demo, path: '/ask-in-time' });
-  await expect(page.getByText(t('questions.turnIntoStory')).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: t('questions.turnIntoStory') }).first(),
+  ).toBeVisible();
   await capture('ask-in-time');
+
+  await openApp({ ...demo, path: '/chronicle' });
+  await expect(
+    page.getByRole('button', { name: t('questions.moreQuestions'), exact: true }),
+  ).toBeVisible();
+  await capture('ask-in-time-card');
 });
 
 test('Ask in time, empty and with a long name', async ({

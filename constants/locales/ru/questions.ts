@@ -7,7 +7,7 @@ export const questions: RussianCatalog<typeof english> = {
   intro: 'Некоторые истории знает только один человек. Расспросите и запишите.',
   whomToAsk: 'Кого расспросить',
   you: 'вы',
-  moreQuestions: 'Другие вопросы',
+  moreQuestions: 'Ещё',
   turnIntoStory: 'Записать',
   share: 'Отправить вопрос',
   shareMessage: 'Очень хочется послушать ваш рассказ. %{question}',

@@ -87,6 +87,20 @@ def test_long_issue_lists_twelve_stories_and_counts_all(context, owner, circle_p
     assert (len(issue["stories"]), issue["story_count"]) == (12, 13)
 
 
+@pytest.mark.parametrize(
+    ("body", "expected_excerpt"),
+    [("First.\n\nSecond.", "First. Second."), ("Yes, " * 40, "Yes, " * 29 + "Yes…")],
+)
+def test_excerpt_is_one_line_that_ends_at_a_word(
+    context, owner, circle_path, body, expected_excerpt
+):
+    create_story(owner, circle_path, body=body)
+
+    run_newsletter_job(context)
+
+    assert get_latest_issue(owner, circle_path)["stories"][0]["excerpt"] == expected_excerpt
+
+
 def test_issue_has_no_quiz_for_two_people(context, owner, circle_path):
     owner.create_person(circle_path, "Rose", birth=build_date(1937, 2, 11))
     owner.create_person(circle_path, "David", birth=build_date(1960, 4, 2))

@@ -115,11 +115,16 @@ def _load_listed_stories(
         NewsletterStory(
             id=row.id,
             title=row.title,
-            excerpt=textwrap.shorten(row.opening, EXCERPT_LENGTH, placeholder="…"),
+            excerpt=_build_excerpt(row.opening),
             author_name=row.display_name,
         )
         for row in rows
     ]
+
+
+def _build_excerpt(text: str) -> str:
+    excerpt = textwrap.shorten(text, EXCERPT_LENGTH, placeholder="…")
+    return excerpt.rstrip("….,;:— ") + "…" if excerpt.endswith("…") else excerpt
 
 
 def _format_birthday_detail(day: date, kinship_label: str | None, locale: Locale) -> str:
