@@ -24,9 +24,12 @@ import { showToast } from '@/lib/stores/toast';
 import type { PersonMergeResult } from '@/services/api';
 import { findDuplicatePerson } from '@/utils/duplicatePerson';
 import { getPersonFullName } from '@/utils/personName';
+import { joinDetails } from '@/utils/text';
+
+import { describeLifeDates } from './describeImport';
 
 function MergeForm({ person }: { person: Person }): ReactElement {
-  const { t } = useTranslation();
+  const { t, locale } = useTranslation();
   const confirmSheet = useSheet();
   const mergePeople = useMergePeople();
   const otherPeople = (usePeople().data ?? []).filter(({ id }) => id !== person.id);
@@ -64,9 +67,11 @@ function MergeForm({ person }: { person: Person }): ReactElement {
       isSubmitting={mergePeople.isPending}
       isSubmitDisabled={!otherPerson?.can_edit}
     >
-      <ListCard>
-        <PersonRow person={person} />
-      </ListCard>
+      {!otherPerson && (
+        <ListCard>
+          <PersonRow person={person} />
+        </ListCard>
+      )}
       <PersonField
         label={t('imports.merge.whoIsSame')}
         value={otherPerson?.id ?? null}
@@ -84,6 +89,10 @@ function MergeForm({ person }: { person: Person }): ReactElement {
                     key={candidate.id}
                     person={candidate}
                     title={getPersonFullName(candidate)}
+                    subtitle={joinDetails([
+                      candidate.kinship_label,
+                      describeLifeDates(candidate, t, locale),
+                    ])}
                     role="radio"
                     isChecked={isOtherKept === (candidate === otherPerson)}
                     onPress={() => setIsOtherKept(candidate === otherPerson)}

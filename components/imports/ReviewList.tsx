@@ -38,8 +38,8 @@ export function ReviewList({
   const [activeTab, setActiveTab] = useState<ReviewTab>(tabs[0]);
 
   const problemTexts = [
-    ...preview.omitted.map((content) => describeOmittedContent(content, t)),
     ...preview.problems.map((problem) => describeProblem(problem, t)),
+    ...preview.omitted.map((content) => describeOmittedContent(content, t)),
   ];
   const rows = { matches, newPeople: preview.new_people, leftOut: problemTexts }[activeTab];
   const unlistedCount = counts[activeTab] - rows.length;

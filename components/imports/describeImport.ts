@@ -25,7 +25,7 @@ export function describeCounts(counts: ImportPreview | ImportResult, t: Translat
 }
 
 export function describeLifeDates(
-  { birth, death }: ImportPersonSummary,
+  { birth, death }: Pick<ImportPersonSummary, 'birth' | 'death'>,
   t: Translate,
   locale: Locale,
 ): string {

@@ -80,11 +80,14 @@ export const imports = {
     startOver: 'Go back',
   },
   counts: {
-    added_relation_count: { one: '%{count} family link', other: '%{count} family links' },
-    added_anniversary_count: { one: '%{count} wedding date', other: '%{count} wedding dates' },
+    added_relation_count: { one: '%{count}\u00a0family link', other: '%{count}\u00a0family links' },
+    added_anniversary_count: {
+      one: '%{count}\u00a0wedding date',
+      other: '%{count}\u00a0wedding dates',
+    },
     updated_person_count: {
-      one: 'New details for %{count} person',
-      other: 'New details for %{count} people',
+      one: 'New details for %{count}\u00a0person',
+      other: 'New details for %{count}\u00a0people',
     },
   },
   match: {
@@ -182,6 +185,7 @@ export const imports = {
     import_file_truncated: 'It is cut short. Export or download it again.',
     import_header_missing:
       "It isn't GEDCOM, and it has no column headed “Name”. Add a first row with “Name” and “Birthday”.",
+    import_gedcom_malformed: 'It is too damaged to read. Export it again.',
     import_no_people: 'There are no people in it.',
     import_too_many_people: 'It has more than 20,000 people, the most that a circle can hold.',
     import_not_found: 'This import has expired. Please start it again.',

@@ -12,7 +12,7 @@ export const imports: RussianCatalog<typeof english> = {
     title: 'Из контактов',
     search: 'Поиск по контактам',
     noResults: 'Такого контакта нет',
-    withBirthday: 'С днём рождения',
+    withBirthday: 'Дни рождения',
     withoutBirthday: 'Остальные',
     selectAll: 'Выбрать всех',
     clearAll: 'Сбросить',
@@ -38,7 +38,7 @@ export const imports: RussianCatalog<typeof english> = {
     limited: {
       title: 'Пока нет доступных контактов',
       message: 'Rowan видит только те контакты, к которым вы открыли доступ.',
-      action: 'Выбрать ещё контакты',
+      action: 'Выбрать ещё',
     },
     granted: {
       title: 'В телефоне нет контактов',
@@ -77,7 +77,7 @@ export const imports: RussianCatalog<typeof english> = {
     monthFirst: 'Сначала месяц',
   },
   review: {
-    title: 'Проверьте',
+    title: 'Проверка',
     newPersonCount: {
       one: '%{count} новый человек',
       few: '%{count} новых человека',
@@ -97,19 +97,19 @@ export const imports: RussianCatalog<typeof english> = {
   },
   counts: {
     added_relation_count: {
-      one: '%{count} родственная связь',
-      few: '%{count} родственные связи',
-      many: '%{count} родственных связей',
+      one: '%{count}\u00a0родственная связь',
+      few: '%{count}\u00a0родственные связи',
+      many: '%{count}\u00a0родственных связей',
     },
     added_anniversary_count: {
-      one: '%{count} дата свадьбы',
-      few: '%{count} даты свадеб',
-      many: '%{count} дат свадеб',
+      one: '%{count}\u00a0дата свадьбы',
+      few: '%{count}\u00a0даты свадеб',
+      many: '%{count}\u00a0дат свадеб',
     },
     updated_person_count: {
-      one: 'Новые сведения о %{count} человеке',
-      few: 'Новые сведения о %{count} людях',
-      many: 'Новые сведения о %{count} людях',
+      one: 'Новые сведения о %{count}\u00a0человеке',
+      few: 'Новые сведения о %{count}\u00a0людях',
+      many: 'Новые сведения о %{count}\u00a0людях',
     },
   },
   match: {
@@ -225,6 +225,7 @@ export const imports: RussianCatalog<typeof english> = {
     import_file_truncated: 'Он оборван. Выгрузите или скачайте его заново.',
     import_header_missing:
       'Это не GEDCOM, и в нём нет столбца с именами. Добавьте первую строку с заголовками «ФИО» и «Дата рождения».',
+    import_gedcom_malformed: 'Он слишком повреждён. Выгрузите его заново.',
     import_no_people: 'В нём нет ни одного человека.',
     import_too_many_people: 'В нём больше 20 000 человек, а это предел для одного круга.',
     import_not_found: 'Этот импорт устарел. Начните его заново.',

@@ -9,7 +9,6 @@ from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
-from rowan.domain.date_value import DateValue
 from rowan.domain.enums import DateKind
 from rowan.domain.imports.plan import CircleSnapshot, ImportPlan
 from rowan.domain.imports.records import PERSON_FIELD_NAMES, PersonFields
@@ -18,7 +17,7 @@ from rowan.models.base import Base
 from rowan.models.date_event import DateEvent
 from rowan.models.person import Person
 from rowan.models.relation import Relation
-from rowan.services.birthdays import build_fixed_rule
+from rowan.services.birthdays import build_derived_values, build_fixed_rule
 from rowan.services.records import build_record_values
 
 Row = dict[str, Any]
@@ -46,10 +45,11 @@ def insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
     insert_rows(session, Person, person_rows)
 
     birthday_rows = (
-        _build_event_row(viewer, DateKind.BIRTHDAY, fields.first_name or "", fields.birth)
-        | {"person_id": person_id, "source_date": fields.birth}
+        build_record_values(viewer)
+        | build_derived_values(fields.first_name or "", fields.birth)
+        | {"kind": DateKind.BIRTHDAY, "person_id": person_id, "rule": rule}
         for person_id, fields in people.items()
-        if fields.birth and fields.birth.day
+        if (rule := build_fixed_rule(fields.birth))
     )
     insert_rows(session, DateEvent, birthday_rows)
 
@@ -67,26 +67,18 @@ def insert_relations(
 
     people = {**circle.people, **plan.new_people}
     anniversary_rows = (
-        _build_event_row(
-            viewer,
-            DateKind.ANNIVERSARY,
-            _format_couple_title(people[link.from_person], people[link.to_person]),
-            wedding,
-        )
-        | {"relation_id": relation_ids[link]}
+        build_record_values(viewer)
+        | {
+            "kind": DateKind.ANNIVERSARY,
+            "relation_id": relation_ids[link],
+            "title": _format_couple_title(people[link.from_person], people[link.to_person]),
+            "rule": build_fixed_rule(wedding),
+            "base_year": wedding.year,
+        }
         for link, wedding in plan.weddings.items()
     )
     insert_rows(session, DateEvent, anniversary_rows)
     return set(relation_ids.values())
-
-
-def _build_event_row(viewer: Viewer, kind: DateKind, title: str, value: DateValue) -> Row:
-    return build_record_values(viewer) | {
-        "kind": kind,
-        "title": title,
-        "rule": build_fixed_rule(value),
-        "base_year": value.year,
-    }
 
 
 def _format_couple_title(*partners: PersonFields) -> str:

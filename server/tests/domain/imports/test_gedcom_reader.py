@@ -119,6 +119,13 @@ def test_file_without_a_trailer_is_rejected_as_truncated():
     assert raised.value.code == "import_file_truncated"
 
 
+def test_record_with_too_many_lines_is_rejected_as_malformed():
+    with pytest.raises(InvalidImportError) as raised:
+        read_records("0 @I1@ INDI\n" + "stray text\n" * 100_000)
+
+    assert raised.value.code == "import_gedcom_malformed"
+
+
 def test_people_with_a_duplicate_or_missing_xref_are_all_kept():
     parsed = read_records("0 @I1@ INDI\n1 NAME Ann\n0 @I1@ INDI\n1 NAME Bob\n0 INDI\n1 NAME Cy")
 

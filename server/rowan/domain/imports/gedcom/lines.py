@@ -13,7 +13,7 @@ from fastgedcom.parser import (
     parse,
 )
 
-from rowan.domain.imports.records import ImportProblem, OmittedKind, ProblemCode
+from rowan.domain.imports.records import ImportProblem, InvalidImportError, OmittedKind, ProblemCode
 from rowan.domain.imports.validation import clean_text
 
 Line = TrueLine | FakeLine
@@ -34,6 +34,9 @@ _ACCOUNTED_TAGS = {
     *("CHAN", "CREA", "RIN", "REFN", "UID", "_UID", "_UPD"),
     *_OMITTED_KIND_BY_TAG,
 }
+# Far above any real file within the people limit. It bounds the memory that a broken one takes.
+_MAX_ITEM_COUNT = 100_000
+
 TWIN_ROLE = "Twin"
 
 
@@ -46,6 +49,7 @@ def iterate_records(text: str, problems: list[ImportProblem]) -> Iterator[TrueLi
     text = text.replace("\r\n", "\n").replace("\r", "\n")
     offsets = [match.start() for match in _RECORD_START.finditer(text)]
     for start, end in pairwise([*offsets, len(text)]):
+        check_item_count("lines in one record", text.count("\n", start, end))
         # fastgedcom stops at a one-character line; the trailing newline prevents that.
         document, warnings = parse(f"{line.strip()}\n" for line in text[start:end].split("\n"))
         problems.extend(
@@ -53,7 +57,14 @@ def iterate_records(text: str, problems: list[ImportProblem]) -> Iterator[TrueLi
             for warning in warnings
             if isinstance(warning, _LINE_WARNINGS)
         )
+        check_item_count("problems", len(problems))
         yield from document
+
+
+def check_item_count(item_name: str, item_count: int) -> None:
+    if item_count > _MAX_ITEM_COUNT:
+        message = f"The GEDCOM file has more than {_MAX_ITEM_COUNT} {item_name}"
+        raise InvalidImportError("import_gedcom_malformed", message)
 
 
 def get_record_type(record: TrueLine) -> str:
@@ -62,7 +73,8 @@ def get_record_type(record: TrueLine) -> str:
 
 
 def get_text(line: Line) -> str:
-    return clean_text(line.payload_with_cont.replace("@@", "@")) if line else ""
+    text = line.payload_with_cont if line.sub_lines else line.payload
+    return text and clean_text(text.replace("@@", "@"))
 
 
 def get_sub_text(line: Line, tag: str) -> str:

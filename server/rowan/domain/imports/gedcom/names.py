@@ -21,6 +21,8 @@ def read_name(individual: TrueLine) -> PersonFields:
     if not lines:
         return PersonFields()
     name = _read_name_line(lines[0])
+    if len(lines) == 1 and not lines[0].sub_lines:
+        return name
     birth_last_name = _find_last_name(lines[1:], "birth", "maiden") or name.birth_last_name
     married_name = _find_last_name(lines[1:], "married") or get_sub_text(lines[0], "_MARNM")
     # Some exporters write a whole name in _MARNM, with the last name between slashes.

@@ -8,6 +8,7 @@ from rowan.domain.enums import RelationQualifier, RelationType
 from rowan.domain.imports.gedcom.families import Family, read_family, resolve_partnership
 from rowan.domain.imports.gedcom.individuals import Individual, read_individual
 from rowan.domain.imports.gedcom.lines import (
+    check_item_count,
     count_omitted_content,
     get_record_type,
     iterate_records,
@@ -59,6 +60,7 @@ def _read_records(
             check_person_count(len(individuals))
         elif record_type == "FAM":
             families.append(read_family(record, today, parsed.problems))
+            check_item_count("families", len(families))
         elif record_type == "TRLR":
             has_trailer = True
     if not has_trailer:
