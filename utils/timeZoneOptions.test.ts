@@ -3,6 +3,7 @@ import { createTimeZoneOptions } from './timeZoneOptions';
 const kolkata = {
   id: 'Asia/Kolkata',
   city: 'Kolkata',
+  country: 'IN',
   country_name: 'India',
   utc_offset_minutes: 330,
 };
@@ -15,13 +16,22 @@ it.each([
   const [option] = createTimeZoneOptions(
     [{ ...kolkata, utc_offset_minutes: offsetMinutes }],
     kolkata.id,
+    'IN',
   );
 
   expect(option.description).toBe(expectedDescription);
 });
 
 it('adds the selected zone when the list lacks it', () => {
-  const options = createTimeZoneOptions([kolkata], 'Asia/Calcutta');
+  const options = createTimeZoneOptions([kolkata], 'Asia/Calcutta', 'IN');
 
   expect(options.map(({ label }) => label)).toEqual(['Calcutta', 'Kolkata']);
+});
+
+it("lists the chosen country's zones first", () => {
+  const tokyo = { ...kolkata, id: 'Asia/Tokyo', city: 'Tokyo', country: 'JP' };
+
+  const options = createTimeZoneOptions([kolkata, tokyo], '', 'JP');
+
+  expect(options.map(({ label }) => label)).toEqual(['Tokyo', 'Kolkata']);
 });

@@ -1,4 +1,10 @@
-type TimeZone = { id: string; city: string; country_name: string; utc_offset_minutes: number };
+type TimeZone = {
+  id: string;
+  city: string;
+  country: string;
+  country_name: string;
+  utc_offset_minutes: number;
+};
 
 type TimeZoneOption = { value: string; label: string; description?: string };
 
@@ -13,9 +19,18 @@ function formatUtcOffset(offsetMinutes: number): string {
   return minutes === 0 ? `UTC${sign}${hours}` : `UTC${sign}${hours}:${minutes}`;
 }
 
-/** Devices may report an alias such as Asia/Calcutta, which is valid but absent from `timeZones`. */
-export function createTimeZoneOptions(timeZones: TimeZone[], selectedId: string): TimeZoneOption[] {
-  const options = timeZones.map((zone) => ({
+/**
+ * Lists the zones of `countryCode` first. Adds `selectedId` if `timeZones` lacks it, because a
+ * device may report a valid alias such as Asia/Calcutta.
+ */
+export function createTimeZoneOptions(
+  timeZones: TimeZone[],
+  selectedId: string,
+  countryCode: string,
+): TimeZoneOption[] {
+  const localZones = timeZones.filter(({ country }) => country === countryCode);
+  const otherZones = timeZones.filter(({ country }) => country !== countryCode);
+  const options = [...localZones, ...otherZones].map((zone) => ({
     value: zone.id,
     label: zone.city,
     description: `${zone.country_name} · ${formatUtcOffset(zone.utc_offset_minutes)}`,

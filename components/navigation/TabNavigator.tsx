@@ -48,7 +48,12 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarLabel: renderTabLabel,
         tabBarLabelPosition: 'below-icon',
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingTop: 2,
+          paddingHorizontal: 4,
+          elevation: 0,
+        },
       }}
     >
       {TABS.map(({ route, name, icon }) => (

@@ -13,14 +13,14 @@ export function ProfileFields({ control }: { control: Control<ProfileValues> }):
   const { t } = useTranslation();
   const countries = useCountries();
   const timeZones = useTimeZones();
-  const timeZoneId = useWatch({ control, name: 'time_zone' });
+  const [countryCode, timeZoneId] = useWatch({ control, name: ['country', 'time_zone'] });
   const countryOptions = useMemo(
     () => countries.data?.map(({ code, name }) => ({ value: code, label: name })) ?? [],
     [countries.data],
   );
   const timeZoneOptions = useMemo(
-    () => createTimeZoneOptions(timeZones.data ?? [], timeZoneId),
-    [timeZones.data, timeZoneId],
+    () => createTimeZoneOptions(timeZones.data ?? [], timeZoneId, countryCode),
+    [timeZones.data, timeZoneId, countryCode],
   );
   const failedQueries = [countries, timeZones].filter((query) => query.isLoadingError);
 

@@ -4,6 +4,7 @@ import type { Locale, Translate } from '@/constants/locales';
 import { translators } from '@/lib/i18n/translators';
 
 import { startApiServer, type ApiServer, type ServerOptions } from './apiServer';
+import { trackMediaQueries } from './colorScheme';
 import { startPreviewServer } from './previewServer';
 import { captureScreenshots, type CaptureOptions } from './screenshots';
 import { createEmailAddress, createSession, type TestUser } from './users';
@@ -56,6 +57,7 @@ export const test = baseTest.extend<TestOptions & TestFixtures, ServerOptions & 
   page: async ({ page, server }, provide) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
+    await trackMediaQueries(page);
     await provide(page);
     await server.setClock(null);
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);

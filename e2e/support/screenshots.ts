@@ -4,6 +4,7 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { setColorScheme } from './colorScheme';
 import { SCREENSHOT_DIRECTORY } from './paths';
 
 export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
@@ -21,12 +22,6 @@ export type CaptureOptions = { height?: number };
 function getSelectedVariants(): (typeof VARIANTS)[number][] {
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
   return VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true);
-}
-
-async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
-  await page.emulateMedia({ colorScheme });
-  // Chromium drops the change event if a render reads the media query before the next frame.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
 /** Layout and animations run in JavaScript, so this waits for two identical frames. */
