@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, IconCircle, Screen, ScreenHeader, Text } from '@/components/ui';
+import { Card, IconCircle, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+
+import { ExportOptions } from './ExportOptions';
 
 const TOPICS = [
   { key: 'circle', icon: 'people-outline', tint: 'event' },
@@ -31,6 +33,9 @@ export function PrivacyScreen(): ReactElement {
           <Text className="text-text-muted">{t(`account.privacy.${key}.text`)}</Text>
         </Card>
       ))}
+      <Section title={t('account.export.title')} variant="label">
+        <ExportOptions />
+      </Section>
     </Screen>
   );
 }

@@ -17,7 +17,6 @@ import { showToast } from '@/lib/stores/toast';
 import { useToday } from '@/lib/useToday';
 import type { DeletedRecordRead } from '@/services/api';
 import { getDaysBetween, toCalendarDate } from '@/utils/calendarDate';
-import { joinDetails } from '@/utils/text';
 
 const TYPE_STYLES = {
   person: { icon: 'person-outline', tint: 'birthday' },
@@ -51,14 +50,14 @@ function DeletedRecordRow({ record }: { record: DeletedRecordRead }): ReactEleme
     <ListRow
       {...TYPE_STYLES[record.type]}
       title={title}
-      subtitle={joinDetails([
-        t(`sharing.deleted.types.${record.type}`),
-        t('sharing.deleted.daysLeft', { count: Math.max(remainingDayCount, 1) }),
-      ])}
+      subtitle={t('sharing.deleted.daysLeft', { count: Math.max(remainingDayCount, 1) })}
       action={
         <Button
           label={t('sharing.deleted.restore')}
-          aria-label={t('sharing.deleted.restoreLabel', { title })}
+          aria-label={t('sharing.deleted.restoreLabel', {
+            title,
+            type: t(`sharing.deleted.types.${record.type}`),
+          })}
           variant="text"
           size="small"
           isLoading={restoreRecord.isPending}

@@ -62,7 +62,7 @@ test('an owner is led to delete their circle, and then deletes their account', a
   await expect(page.getByRole('button', { name: 'Delete for everyone' })).toBeDisabled();
   await page.getByRole('textbox', { name: 'Type the circle’s name' }).fill('Smiths');
   await page.getByRole('button', { name: 'Delete for everyone' }).click();
-  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();

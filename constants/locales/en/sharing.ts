@@ -95,7 +95,7 @@ export const sharing = {
     untitled: 'Unnamed',
     daysLeft: { one: '%{count} day left', other: '%{count} days left' },
     restore: 'Restore',
-    restoreLabel: 'Restore %{title}',
+    restoreLabel: 'Restore %{title}, %{type}',
     restored: 'Restored',
     notAllowed: 'You can restore only what you added. Ask the owner or an editor.',
   },

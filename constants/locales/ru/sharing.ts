@@ -40,8 +40,7 @@ export const sharing: RussianCatalog<typeof english> = {
     share: 'Отправить',
     copy: 'Скопировать',
     copied: 'Ссылка скопирована',
-    message:
-      'Присоединяйтесь к кругу «%{name}» в Rowan — там наши дни рождения и истории: %{url}',
+    message: 'Присоединяйтесь к кругу «%{name}» в Rowan — там наши дни рождения и истории: %{url}',
     expiry: 'Действует до %{date}',
     unused: 'ещё никто не вошёл',
     uses: {
@@ -107,7 +106,7 @@ export const sharing: RussianCatalog<typeof english> = {
       many: 'осталось %{count} дней',
     },
     restore: 'Вернуть',
-    restoreLabel: 'Вернуть: %{title}',
+    restoreLabel: 'Вернуть: %{title}, %{type}',
     restored: 'Запись восстановлена',
     notAllowed: 'Вернуть можно только свои записи. Попросите владельца или редактора.',
   },
