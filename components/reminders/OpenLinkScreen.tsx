@@ -1,7 +1,7 @@
-import type { Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
-import { ErrorState, NotFoundState, Screen, SkeletonList } from '@/components/ui';
+import { EmptyState, ErrorState, Screen, SkeletonList } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useCircles } from '@/lib/queries/circles';
 import { useOpenCircle } from '@/lib/session/useOpenCircle';
@@ -36,9 +36,15 @@ export function OpenLinkScreen({ circleId, path = '/' }: OpenLinkScreenProps): R
       return <ErrorState error={circles.error} onRetry={() => void circles.refetch()} />;
     }
     return (
-      <NotFoundState
+      <EmptyState
+        icon="leaf-outline"
+        tint="neutral"
         title={t('reminders.circleNotFound.title')}
         message={t('reminders.circleNotFound.message')}
+        action={{
+          label: t('reminders.circleNotFound.action'),
+          onPress: () => router.replace('/circles'),
+        }}
       />
     );
   }

@@ -41,6 +41,7 @@ export const reminders = {
   circleNotFound: {
     title: 'This circle isn’t here',
     message: 'It may have been deleted, or you’re signed in with an address that isn’t in it.',
+    action: 'See my circles',
   },
   errors: {
     telegram_unavailable: 'Telegram isn’t answering. Please try again in a few minutes.',

@@ -8,7 +8,7 @@ export const reminders: RussianCatalog<typeof english> = {
     connect: 'Подключить',
     connectLabel: 'Подключить Telegram',
     notConnected: 'Не подключён',
-    awaitingStart: 'Нажмите «Старт» в Telegram',
+    awaitingStart: 'Нажмите в нём «Старт»',
     connected: 'Подключён',
     disconnect: 'Отключить',
     disconnectTitle: 'Отключить Telegram?',
@@ -45,6 +45,7 @@ export const reminders: RussianCatalog<typeof english> = {
   circleNotFound: {
     title: 'Такого круга здесь нет',
     message: 'Возможно, его удалили или вы вошли с адресом, которого нет среди участников.',
+    action: 'К моим кругам',
   },
   errors: {
     telegram_unavailable: 'Telegram не отвечает. Попробуйте через несколько минут.',

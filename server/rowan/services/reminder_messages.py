@@ -50,7 +50,7 @@ def build_reminder_email(
             "day": reminder.occurrence.date.day,
             "month": format_date(reminder.occurrence.date, "MMM", locale=babel_locale).rstrip("."),
             "heading": reminder.headline,
-            "detail": reminder.detail,
+            "detail": reminder.undated_detail,
         }
         for reminder in reminders
     ]
@@ -62,6 +62,7 @@ def build_reminder_email(
         to=user.email,
         subject=subject,
         unsubscribe_url=build_unsubscribe_url(settings, user.id, UnsubscribeTopic.REMINDERS),
+        reminders=reminders,
         rows=rows,
         app_url=build_app_link(settings, event.circle_id, path),
     )

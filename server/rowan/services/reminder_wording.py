@@ -19,6 +19,8 @@ class Reminder:
     headline: str
     # "Birthday · Thursday 14 January · Smiths"
     detail: str
+    # "Birthday · Smiths", for layouts that show the date separately.
+    undated_detail: str
 
 
 def build_reminder(
@@ -37,11 +39,12 @@ def build_reminder(
         occurrence,
         headline=headline[0].upper() + headline[1:],
         detail=" · ".join([text.detail, day, item.circle_name]),
+        undated_detail=" · ".join([text.detail, item.circle_name]),
     )
 
 
 def _is_label_a_sentence(occurrence: Occurrence) -> bool:
-    """Return True for "Rose turns 90", which a time phrase can follow."""
+    """Return True for "Rose turns 90", which takes a time phrase without a colon."""
     event = occurrence.event
     has_age = occurrence.years is not None and not event.is_base_year_approximate
     return event.kind is DateKind.BIRTHDAY and has_age and not occurrence.is_remembrance

@@ -19,7 +19,7 @@ def link_people(user, circle_path, from_person, relation_type, to_person):
     ("locale", "name", "expected"),
     [
         ("en", "Rose", "Your grandma Rose turns 90 in 3 days"),
-        ("ru", "Роза", "Бабушка Роза отмечает 90 лет через 3 дня"),
+        ("ru", "Роза", "Через 3 дня бабушка Роза отмечает 90 лет"),
     ],
 )
 def test_headline_has_the_members_own_label(
@@ -49,7 +49,7 @@ def test_compound_russian_label_follows_the_name(context, smtp_sink, owner, circ
 
     send_reminders(context)
 
-    assert list_subjects(smtp_sink, owner) == ["Анна (жена внука) отмечает 31 год завтра"]
+    assert list_subjects(smtp_sink, owner) == ["Завтра Анна (жена внука) отмечает 31 год"]
 
 
 def test_birthday_without_a_year_has_no_age(context, smtp_sink, owner, circle_path):

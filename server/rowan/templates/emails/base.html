@@ -44,7 +44,7 @@
 {% block content %}{% endblock %}
 </td></tr>
 <tr><td class="muted" style="padding:20px 8px 0;font-size:13px;line-height:20px;color:#5C635C">
-{% block footer %}{% endblock %}
+<div>{% block footer %}{% endblock %}</div>
 {% if unsubscribe_url %}
 <a class="link" href="{{ unsubscribe_url }}" style="color:#46706C">{{ t("email.unsubscribe") }}</a>
 {% endif %}
