@@ -33,7 +33,9 @@ it('offers to write the first memory', async () => {
 
 it('describes a private tradition on its card', async () => {
   const happened = { precision: 'approx_year', year: 1962, month: null, day: null } as const;
-  renderChronicle(createStoryPage([createTestStory({ kind: 'tradition', visibility: 'private', happened })]));
+  renderChronicle(
+    createStoryPage([createTestStory({ kind: 'tradition', visibility: 'private', happened })]),
+  );
 
   expect(await screen.findByText('Tradition · since around 1962')).toBeOnTheScreen();
   expect(screen.getByText('Private')).toBeOnTheScreen();

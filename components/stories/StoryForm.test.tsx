@@ -98,12 +98,17 @@ it('saves a private story with its viewer and opens it', async () => {
   await pressButton('Save story');
 
   await waitFor(() => expect(getUrl()).toBe('/story/pie'));
-  expect(api.getRequests(CREATE)[0].body).toMatchObject({ visibility: 'private', viewer_ids: ['tom'] });
+  expect(api.getRequests(CREATE)[0].body).toMatchObject({
+    visibility: 'private',
+    viewer_ids: ['tom'],
+  });
   expect(useStoryDraftsStore.getState().drafts).toEqual({});
 });
 
 it('links a story to the question that it answers', async () => {
-  const { api } = await renderEditor(<NewStoryScreen personId="rose" questionId="kitchen" title="Smell?" />);
+  const { api } = await renderEditor(
+    <NewStoryScreen personId="rose" questionId="kitchen" title="Smell?" />,
+  );
 
   await pressButton('Save story');
 
@@ -206,11 +211,15 @@ it('shows which photo is being sent', async () => {
 
   await pressButton('Save story');
 
-  expect(await screen.findByRole('progressbar', { name: 'Sending photo 1 of 1' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('progressbar', { name: 'Sending photo 1 of 1' }),
+  ).toBeOnTheScreen();
 });
 
 it('marks a refused photo and saves nothing', async () => {
-  const { api } = await renderEditor(undefined, { [UPLOAD]: createApiFailure(422, 'not_an_image') });
+  const { api } = await renderEditor(undefined, {
+    [UPLOAD]: createApiFailure(422, 'not_an_image'),
+  });
   typeTitle();
   await addPhoto();
 
@@ -226,7 +235,9 @@ it('drops the tag of a person who has been deleted', async () => {
     const failure = createApiFailure(422, 'validation_failed', { person_ids: 'not_found' });
     return String(body.person_ids) ? failure : createTestStory();
   }
-  await renderEditor(<NewStoryScreen personId="deleted" title="Picnic" />, { [CREATE]: refuseTags });
+  await renderEditor(<NewStoryScreen personId="deleted" title="Picnic" />, {
+    [CREATE]: refuseTags,
+  });
 
   await pressButton('Save story');
 
@@ -250,7 +261,9 @@ it('saves a resumed edit against the version that it started from', async () => 
 });
 
 it('offers no visibility choice to an editor who is not the author', async () => {
-  await renderEditor(<EditStoryScreen storyId="pie" />, { [READ]: createTestStory({ is_mine: false }) });
+  await renderEditor(<EditStoryScreen storyId="pie" />, {
+    [READ]: createTestStory({ is_mine: false }),
+  });
 
   expect(screen.getByText('Only the author can change who reads a story.')).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: /^Private/ })).toBeNull();

@@ -3,7 +3,11 @@ import { drawPhoto, pickPhotos } from '../support/photos';
 
 const STORY = { title: 'Apple pie', body: 'Every Sunday.', kind: 'memory', visibility: 'circle' };
 
-test('acceptance check 8: a private story is in the Chronicle of its viewer only', async ({ page, createUser, openApp }) => {
+test('acceptance check 8: a private story is in the Chronicle of its viewer only', async ({
+  page,
+  createUser,
+  openApp,
+}) => {
   const owner = await createUser({ display_name: 'Yvonne' });
   const viewer = await createUser({ display_name: 'Xenia' });
   const author = await createUser();
@@ -30,7 +34,12 @@ test('acceptance check 8: a private story is in the Chronicle of its viewer only
   await expect(page.getByText('The missed train')).toHaveCount(0);
 });
 
-test('acceptance check 10: offline, People shows from the cache and a story form is kept', async ({ page, context, createUser, openApp }) => {
+test('acceptance check 10: offline, People shows from the cache and a story form is kept', async ({
+  page,
+  context,
+  createUser,
+  openApp,
+}) => {
   const user = await createUser();
   const circleId = await createCircle(user);
   await user.api.post(`/circles/${circleId}/people`, { first_name: 'Rose', last_name: 'Smith' });
@@ -71,7 +80,11 @@ test('a draft survives a restart and is saved once', async ({ page, createUser, 
   await expect(page.getByText(/^Draft/)).toHaveCount(0);
 });
 
-test('a removed viewer loses the cached story on opening it', async ({ page, createUser, openApp }) => {
+test('a removed viewer loses the cached story on opening it', async ({
+  page,
+  createUser,
+  openApp,
+}) => {
   const [author, viewer] = [await createUser(), await createUser()];
   const circleId = await createCircle(author);
   await joinCircle(author, circleId, viewer);
@@ -103,7 +116,12 @@ test('scrolling loads earlier stories', async ({ page, createUser, openApp }) =>
   }).toPass({ intervals: [200] });
 });
 
-test('photos are uploaded with a story and open full screen', async ({ page, t, createUser, openApp }) => {
+test('photos are uploaded with a story and open full screen', async ({
+  page,
+  t,
+  createUser,
+  openApp,
+}) => {
   const user = await createUser();
   await openApp({ user, circleId: await createCircle(user), path: '/story/new' });
   await page.getByLabel('What is it called?').fill('The lake');
@@ -118,7 +136,12 @@ test('photos are uploaded with a story and open full screen', async ({ page, t, 
   await expect(page.getByText('2 of 2', { exact: true })).toBeVisible();
 });
 
-test('a file that is not an image is refused and the form is kept', async ({ page, t, createUser, openApp }) => {
+test('a file that is not an image is refused and the form is kept', async ({
+  page,
+  t,
+  createUser,
+  openApp,
+}) => {
   const user = await createUser();
   await openApp({ user, circleId: await createCircle(user), path: '/story/new' });
   await page.getByLabel('What is it called?').fill('The lake');

@@ -40,7 +40,14 @@ test('the Chronicle', async ({ page, t, demo, openApp, capture }) => {
   await capture('story-viewers');
 });
 
-test('the first story, with photos', async ({ page, t, appLocale, createUser, openApp, capture }) => {
+test('the first story, with photos', async ({
+  page,
+  t,
+  appLocale,
+  createUser,
+  openApp,
+  capture,
+}) => {
   const user = await createUser();
   await openApp({ user, circleId: await createCircle(user), path: '/chronicle' });
   const writeButton = page.getByRole('button', { name: t('stories.empty.action') });

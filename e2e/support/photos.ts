@@ -28,7 +28,12 @@ export async function drawPhoto(page: Page, hue: number): Promise<TestFile> {
 }
 
 /** Presses the button named `buttonName`, then picks `files` from the photo library. */
-export async function pickPhotos(page: Page, t: Translate, buttonName: string, files: TestFile[]): Promise<void> {
+export async function pickPhotos(
+  page: Page,
+  t: Translate,
+  buttonName: string,
+  files: TestFile[],
+): Promise<void> {
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: t('photos.library') }).click();
