@@ -1,4 +1,4 @@
-import { addDays, formatWeekdayAndDate, getDaysBetween } from './calendarDate';
+import { addDays, formatCalendarDate, formatWeekdayAndDate, getDaysBetween } from './calendarDate';
 
 it('adds days across a year boundary', () => {
   expect(addDays('2026-12-30', 3)).toBe('2027-01-02');
@@ -13,4 +13,8 @@ it.each([
 
 it('capitalizes the Russian weekday and declines the month', () => {
   expect(formatWeekdayAndDate('2027-01-11', 'ru')).toBe('Понедельник, 11 января');
+});
+
+it('abbreviates a Russian weekday to two letters', () => {
+  expect(formatCalendarDate('2027-01-14', 'ddd', 'ru')).toBe('чт');
 });

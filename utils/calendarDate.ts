@@ -1,9 +1,14 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ru';
+import updateLocale from 'dayjs/plugin/updateLocale';
 
 import type { Locale, Translate } from '@/constants/locales';
 
 import { capitalize } from './text';
+
+// dayjs abbreviates Russian weekdays to three letters («чтв»), which Russian calendars do not.
+dayjs.extend(updateLocale);
+dayjs.updateLocale('ru', { weekdaysShort: ['вс', 'пн', 'вт', 'ср', 'чт', 'пт', 'сб'] });
 
 /** A `YYYY-MM-DD` string. It has no time zone, and two of them compare as strings. */
 export type CalendarDate = string;

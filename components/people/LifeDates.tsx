@@ -2,12 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Pill } from '@/components/ui';
-import { useTranslation } from '@/lib/i18n';
+import { useTranslation, type Translate } from '@/lib/i18n';
 import type { Person } from '@/lib/queries/people';
 import { useToday } from '@/lib/useToday';
 import { formatAge, formatAgeInWords, getAge, isBirthdayOn } from '@/utils/age';
 import { formatDateValue } from '@/utils/dateValue';
 import { joinDetails } from '@/utils/text';
+
+function formatLifeDates(birth: string | null, death: string | null, t: Translate): string {
+  if (death) {
+    return birth ? `${birth} – ${death}` : t('people.person.died', { date: death });
+  }
+  return joinDetails([
+    birth && t('people.person.born', { date: birth }),
+    t('people.person.remembered'),
+  ]);
+}
 
 type LifeDatesProps = { person: Person; onEdit: () => void };
 
@@ -21,17 +31,8 @@ export function LifeDates({ person, onEdit }: LifeDatesProps): ReactElement {
   if (person.is_deceased) {
     const ageAtDeath =
       age && t('people.person.agedAtDeath', { count: age.years, age: formatAge(age) });
-    const deathLabel = deathText
-      ? joinDetails([t('people.person.died', { date: deathText }), ageAtDeath])
-      : t('people.person.remembered');
-    return (
-      <View className="items-center gap-1.5">
-        {birthText ? (
-          <Badge tint="neutral" label={t('people.person.born', { date: birthText })} />
-        ) : null}
-        <Badge tint="neutral" icon="leaf-outline" label={deathLabel} />
-      </View>
-    );
+    const label = joinDetails([formatLifeDates(birthText, deathText, t), ageAtDeath]);
+    return <Badge tint="neutral" icon="leaf-outline" label={label} className="self-center" />;
   }
 
   const ageText = age && formatAgeInWords(age, t);

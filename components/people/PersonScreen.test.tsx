@@ -52,7 +52,7 @@ it('shows the age at death and no congratulation on the birthday', async () => {
     death: { precision: 'day', year: 2010, month: 6, day: 1 },
   });
 
-  expect(await screen.findByText('Died 1 June 2010 · aged 80')).toBeOnTheScreen();
+  expect(await screen.findByText('11 January 1930 – 1 June 2010 · aged 80')).toBeOnTheScreen();
   expect(screen.queryByText(/today/)).toBeNull();
 });
 

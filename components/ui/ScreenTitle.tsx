@@ -8,8 +8,8 @@ const BUTTON_WIDTH_WITH_GAP = 60;
 
 /** The average width of a character in the serif face, in points. */
 const CHARACTER_WIDTHS: [TextVariant, number][] = [
-  ['title', 16.5],
-  ['headline', 13],
+  ['title', 17.5],
+  ['headline', 14],
 ];
 
 type ScreenTitleProps = {

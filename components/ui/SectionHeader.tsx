@@ -27,7 +27,11 @@ export function SectionHeader({
         variant === 'section' ? 'min-h-11' : 'px-1 pb-2 pt-2',
       )}
     >
-      <Text variant={variant} role="heading" className="flex-1">
+      <Text
+        variant={variant}
+        role="heading"
+        className={mergeClassNames('flex-1', variant === 'section' && 'py-2')}
+      >
         {title}
       </Text>
       {action && <Button {...action} variant="text" size="small" className="-mr-3 max-w-[55%]" />}

@@ -85,6 +85,12 @@ test('Person', async ({ page, t, demo, openApp, capture }) => {
   await openApp({ ...demo, path: `/person/${deceased.id}/edit` });
   await expect(page.getByText(t('people.form.editTitle'))).toBeVisible();
   await capture('person-edit-full', { height: 1500 });
+
+  await page.getByLabel(t('people.form.phone')).fill('123');
+  await demo.user.api.patch(`/circles/${demo.circleId}/people/${deceased.id}`, {});
+  await page.getByRole('button', { name: t('people.form.save') }).click();
+  await expect(page.getByText(t('ui.conflict.title'))).toBeVisible();
+  await capture('person-edit-conflict');
 });
 
 test('a long name, seen by a contributor', async ({ page, t, createUser, openApp, capture }) => {

@@ -5,7 +5,7 @@ export const home: RussianCatalog<typeof english> = {
   greeting: 'Здравствуйте, %{name}',
   calendar: 'Даты',
   agenda: {
-    title: 'Ближайшие 30 дней',
+    title: 'Ближайшие 30\u00a0дней',
     allDates: 'Все даты',
     showMore: 'Показать ещё %{count}',
     emptyTitle: 'Впереди спокойный месяц',
