@@ -40,7 +40,7 @@ it('opens the person from today’s birthday', async () => {
   expect(getUrl()).toBe('/person/rose');
 });
 
-it('drops today’s birthday after midnight without a request', async () => {
+it('drops a cached birthday once its day has passed', async () => {
   renderHome([birthday]);
   await screen.findByText('Rose turns 90');
 

@@ -9,7 +9,7 @@ import { getInitials } from '@/utils/text';
 import { Text } from './Text';
 import { fillClassNames, type Fill } from './tints';
 
-export function getAvatarTint(id: string): Tint {
+function getAvatarTint(id: string): Tint {
   const checksum = Array.from(id).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return tints[checksum % tints.length];
 }

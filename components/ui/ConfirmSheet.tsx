@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
+import { splitSearchTerms } from '@/utils/search';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -22,6 +23,11 @@ type ConfirmSheetProps = {
   children?: ReactNode;
 };
 
+/** Phone keyboards change case and apostrophes while the user types. */
+function isSameText(first: string, second: string): boolean {
+  return splitSearchTerms(first).join(' ') === splitSearchTerms(second).join(' ');
+}
+
 function ConfirmControls({
   sheet,
   confirmLabel,
@@ -32,13 +38,12 @@ function ConfirmControls({
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
-  const isConfirmed = !typedConfirmation || typedText.trim() === typedConfirmation.expectedText;
+  const isConfirmed = !typedConfirmation || isSameText(typedText, typedConfirmation.expectedText);
   return (
     <View className="gap-1">
       {typedConfirmation && (
         <TextField
           label={typedConfirmation.label}
-          placeholder={typedConfirmation.expectedText}
           value={typedText}
           onChangeText={setTypedText}
           autoCorrect={false}

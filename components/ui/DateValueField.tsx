@@ -29,7 +29,7 @@ type DateValueFieldProps = FieldProps & {
 };
 
 /** Day, month and year, each optional. The year is typed, so 1937 takes four keystrokes. */
-export function DateValueField({
+function DateValueField({
   value,
   onChange,
   hint,

@@ -52,6 +52,15 @@ it('keeps the confirm button disabled until the expected text is typed', async (
   expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
 });
 
+it('accepts the expected text in another case', async () => {
+  renderScreen(<DeleteButton onConfirm={jest.fn()} />);
+  await pressButton('Open');
+
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'smiths ');
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
+});
+
 it('confirms once, and only after the sheet has closed', async () => {
   const sheetsAtConfirmation: unknown[] = [];
   const onConfirm = () => sheetsAtConfirmation.push(screen.queryByText('Delete Smiths?'));

@@ -1,4 +1,4 @@
-export { Avatar, getAvatarTint } from './Avatar';
+export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
@@ -6,7 +6,7 @@ export { Card } from './Card';
 export { ChoiceChips, MultiChoiceChips } from './ChoiceChips';
 export { ConfirmSheet } from './ConfirmSheet';
 export { ConflictSheet } from './ConflictSheet';
-export { DateValueField, FormDateValueField } from './DateValueField';
+export { FormDateValueField } from './DateValueField';
 export { EmptyState } from './EmptyState';
 export { ErrorState, NotAllowedState, NotFoundState } from './ErrorState';
 export { Field, FieldError, type FieldProps } from './Field';

@@ -150,3 +150,10 @@ test('the person form', async ({ page, t, createUser, openApp, capture }) => {
   await expect(page.getByText(t('people.form.added', { name: 'Rose' }))).toBeVisible();
   await capture('person-added');
 });
+
+test('the person picker', async ({ page, t, demo, openApp, capture }) => {
+  await openApp({ ...demo, path: '/date/new?kind=event' });
+  await page.getByText(t('people.picker.placeholder')).click();
+  await expect(page.getByLabel(t('people.search'))).toBeVisible();
+  await capture('person-picker');
+});
