@@ -6,7 +6,7 @@ import { Icon, IconCircle, ListRow, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { Occurrence } from '@/lib/queries/occurrences';
 import { formatCalendarDate, formatWeekdayAndDate, type CalendarDate } from '@/utils/calendarDate';
-import { joinDetails, joinLabelParts } from '@/utils/text';
+import { capitalize, joinDetails, joinLabelParts } from '@/utils/text';
 
 import { getOccurrenceAppearance } from './dateKinds';
 
@@ -17,6 +17,13 @@ export function openOccurrence({ event_id }: Occurrence): void {
 
 export function getOccurrenceKey({ event_id, date, label }: Occurrence): string {
   return `${date} ${event_id ?? label}`;
+}
+
+function formatSubtitle(occurrence: Occurrence, note?: string): string {
+  const { kind, is_remembrance: isRemembrance, detail, kinship_label: kinshipLabel } = occurrence;
+  // "Leo turns 7" needs no "Birthday" under it when there is something else to say.
+  const isDetailRedundant = kind === 'birthday' && !isRemembrance && kinshipLabel && note;
+  return capitalize(joinDetails([!isDetailRedundant && detail, kinshipLabel, note]));
 }
 
 type DayColumnProps = { date: CalendarDate; captionTemplate?: string };
@@ -47,7 +54,7 @@ export function OccurrenceRow({
 }: OccurrenceRowProps): ReactElement {
   const { t, locale } = useTranslation();
   const { icon, tint } = getOccurrenceAppearance(occurrence);
-  const subtitle = joinDetails([occurrence.detail, occurrence.kinship_label, note]);
+  const subtitle = formatSubtitle(occurrence, note);
   const isDated = variant === 'dated';
 
   return (

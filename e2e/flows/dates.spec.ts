@@ -55,7 +55,6 @@ test('acceptance check 5: western Easter 2025 is 20 April', async ({ page }) => 
 test('a timed event is added, renamed, deleted and restored', async ({ page }) => {
   await openEditor(page, 'Event');
   await page.getByRole('textbox', { name: 'What is it called?' }).fill('Lunch');
-  await selectOption(page, /^When does it happen/, /^Just once/);
   await pickValue(page, 'Date', '2025-01-18');
   await pickValue(page, 'Starts at', '13:00');
   await pickValue(page, 'Ends at', '16:00');
@@ -93,7 +92,7 @@ test('public holidays appear in Dates once switched on', async ({ page }) => {
   await page.getByRole('button', { name: /^Public holidays/ }).click();
   await page.getByRole('switch').click();
   await selectOption(page, /^Region/, /^England/);
-  await expect(page.getByText('Easter Monday')).toBeVisible();
+  await expect(page.getByText('Easter Monday').filter({ visible: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
 

@@ -103,7 +103,7 @@ test('no dates, an error and a missing date', async ({ page, t, createUser, open
 
   await page.route('**/occurrences?*', (route) => route.fulfill({ status: 500 }));
   await openApp({ user, circleId, path: '/dates' });
-  await expect(page.getByText(t('ui.errorTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('ui.errorTitle') })).toBeVisible();
   await capture('dates-error');
 });
 

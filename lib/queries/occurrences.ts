@@ -20,7 +20,8 @@ async function fetchOccurrences(circleId: string, range: DateRange): Promise<Occ
     path: { circle_id: circleId },
     query: { from_date: range.fromDate, to_date: range.toDate },
   });
-  return data;
+  // A no-break space keeps «90 лет» on one line.
+  return data.map((item) => ({ ...item, label: item.label.replace(/(\d) /g, '$1\u00a0') }));
 }
 
 /**

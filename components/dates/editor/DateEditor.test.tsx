@@ -121,8 +121,16 @@ describe('an event', () => {
     });
   });
 
-  it('reports 31 April at its field', async () => {
+  it('repeats yearly by default once its kind is an anniversary', async () => {
     renderEditor(<NewDateScreen />);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Anniversary' }));
+
+    expect(await screen.findByText('The same day every year')).toBeOnTheScreen();
+  });
+
+  it('reports 31 April at its field', async () => {
+    renderEditor(<NewDateScreen kind="holiday" />);
 
     await enterDayAndMonth('31', /^April/);
 

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import { useTranslation } from '@/lib/i18n';
 import type { CalendarDate } from '@/utils/calendarDate';
+import type { RuleType } from '@/utils/rule';
 
 import { EventForm } from './EventForm';
 import { KindField } from './KindField';
@@ -8,6 +10,12 @@ import { NewBirthdayForm } from './NewBirthdayForm';
 import { EVENT_KINDS, useEventForm } from './useEventForm';
 
 const KINDS = ['birthday', ...EVENT_KINDS] as const;
+
+type Kind = (typeof KINDS)[number];
+
+function getDefaultRuleType(kind: Kind): RuleType {
+  return kind === 'event' ? 'one_time' : 'fixed';
+}
 
 export type NewDateParams = {
   kind?: string;
@@ -23,6 +31,7 @@ export function NewDateScreen({
   date,
   ...params
 }: NewDateParams): ReactElement {
+  const { locale } = useTranslation();
   const initialKind = KINDS.find((kind) => kind === params.kind) ?? 'event';
   const [kind, setKind] = useState(initialKind);
   // Owned here, so that what was typed survives a look at the birthday form.
@@ -30,12 +39,17 @@ export function NewDateScreen({
     kind: initialKind,
     person_id: personId,
     relation_id: relationId,
-    rule_type: date ? 'one_time' : 'fixed',
-    rule: { date },
+    rule_type: getDefaultRuleType(initialKind),
+    rule: { date, church: locale === 'ru' ? 'orthodox' : 'western' },
   });
 
-  function changeKind(newKind: (typeof KINDS)[number]): void {
+  function changeKind(newKind: Kind): void {
     setKind(newKind);
+    const rule = form.getValues('rule');
+    const isRuleUntouched = rule.type === getDefaultRuleType(kind) && !rule.date && !rule.month;
+    if (isRuleUntouched) {
+      form.setValue('rule', { ...rule, type: getDefaultRuleType(newKind) });
+    }
     if (newKind !== 'birthday') {
       form.setValue('kind', newKind);
     }

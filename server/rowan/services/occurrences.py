@@ -16,6 +16,52 @@ from rowan.models.person import Person
 from rowan.models.relation import Relation
 
 
+def _bundle_person_columns(name: str, person: type[Person]) -> Bundle[Any]:
+    """Select the fields of EventPerson, in its order."""
+    return Bundle(
+        name,
+        person.id,
+        # An imported person may have only a last name.
+        func.coalesce(func.nullif(person.first_name, ""), person.last_name, "").label("first_name"),
+        person.gender,
+        person.birth,
+        person.death,
+        person.is_deceased,
+        person.remembrance_on,
+    )
+
+
+# Built once, because aliasing and bundling cost more than running a small circle's query.
+_first_partner, _second_partner = aliased(Person), aliased(Person)
+_EVENTS_STATEMENT = select(
+    DateEvent.id,
+    DateEvent.circle_id,
+    DateEvent.kind,
+    DateEvent.title,
+    DateEvent.rule,
+    DateEvent.offsets_days,
+    DateEvent.base_year,
+    DateEvent.year_precision,
+    DateEvent.start_time,
+    DateEvent.duration_min,
+    DateEvent.time_zone,
+    _bundle_person_columns("person", Person),
+).outerjoin(Person, Person.id == DateEvent.person_id)
+_COUPLES_STATEMENT = (
+    select(
+        DateEvent.id,
+        Relation.qualifier,
+        _bundle_person_columns("first_partner", _first_partner),
+        _bundle_person_columns("second_partner", _second_partner),
+    )
+    .join(Relation, Relation.id == DateEvent.relation_id)
+    .join(_first_partner, _first_partner.id == Relation.from_person)
+    .join(_second_partner, _second_partner.id == Relation.to_person)
+    # Deleting a former partner must not bring the anniversary back.
+    .execution_options(include_deleted=True)
+)
+
+
 def find_rules_occurring_between(
     session: Session, from_date: date, to_date: date, *criteria: ColumnElement[bool]
 ) -> list[Rule]:
@@ -39,24 +85,7 @@ def load_events_between(
 def load_events(session: Session, *criteria: ColumnElement[bool]) -> list[EventDetails]:
     """Load the DateEvents that match `criteria`, in two statements."""
     couples = _load_couples(session, criteria)
-    rows = session.execute(
-        select(
-            DateEvent.id,
-            DateEvent.circle_id,
-            DateEvent.kind,
-            DateEvent.title,
-            DateEvent.rule,
-            DateEvent.offsets_days,
-            DateEvent.base_year,
-            DateEvent.year_precision,
-            DateEvent.start_time,
-            DateEvent.duration_min,
-            DateEvent.time_zone,
-            _bundle_person_columns("person", Person),
-        )
-        .outerjoin(Person, Person.id == DateEvent.person_id)
-        .where(*criteria)
-    )
+    rows = session.execute(_EVENTS_STATEMENT.where(*criteria))
     return [
         EventDetails(
             id=row.id,
@@ -80,21 +109,7 @@ def load_events(session: Session, *criteria: ColumnElement[bool]) -> list[EventD
 def _load_couples(
     session: Session, criteria: tuple[ColumnElement[bool], ...]
 ) -> dict[UUID, Couple]:
-    first_partner, second_partner = aliased(Person), aliased(Person)
-    rows = session.execute(
-        select(
-            DateEvent.id,
-            Relation.qualifier,
-            _bundle_person_columns("first_partner", first_partner),
-            _bundle_person_columns("second_partner", second_partner),
-        )
-        .join(Relation, Relation.id == DateEvent.relation_id)
-        .join(first_partner, first_partner.id == Relation.from_person)
-        .join(second_partner, second_partner.id == Relation.to_person)
-        .where(*criteria)
-        # Deleting a former partner must not bring the anniversary back.
-        .execution_options(include_deleted=True)
-    )
+    rows = session.execute(_COUPLES_STATEMENT.where(*criteria))
     return {
         row.id: Couple(
             partners=(EventPerson(*row.first_partner), EventPerson(*row.second_partner)),
@@ -102,18 +117,3 @@ def _load_couples(
         )
         for row in rows
     }
-
-
-def _bundle_person_columns(name: str, person: type[Person]) -> Bundle[Any]:
-    """Select the fields of EventPerson, in its order."""
-    return Bundle(
-        name,
-        person.id,
-        # An imported person may have only a last name.
-        func.coalesce(func.nullif(person.first_name, ""), person.last_name, "").label("first_name"),
-        person.gender,
-        person.birth,
-        person.death,
-        person.is_deceased,
-        person.remembrance_on,
-    )
