@@ -72,7 +72,7 @@ export const dates: RussianCatalog<typeof english> = {
       event: 'Пикник у озера',
     },
     titleRequired: 'Введите название.',
-    presets: 'Выбрать известный праздник',
+    presets: 'Известные праздники',
     presetsHint: 'Пасха, Масленица, Ханука и другие',
     when: 'Когда это бывает?',
     day: 'День',
