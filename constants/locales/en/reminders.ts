@@ -44,6 +44,7 @@ export const reminders = {
     action: 'See my circles',
   },
   errors: {
+    telegram_not_configured: 'Telegram reminders aren’t available here.',
     telegram_unavailable: 'Telegram isn’t answering. Please try again in a few minutes.',
   },
 };

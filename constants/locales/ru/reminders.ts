@@ -48,6 +48,7 @@ export const reminders: RussianCatalog<typeof english> = {
     action: 'К моим кругам',
   },
   errors: {
+    telegram_not_configured: 'Напоминания в Telegram здесь недоступны.',
     telegram_unavailable: 'Telegram не отвечает. Попробуйте через несколько минут.',
   },
 };

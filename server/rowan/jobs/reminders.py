@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from datetime import date, datetime
+from time import sleep
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
 from rowan.context import AppContext
+from rowan.database import Database
 from rowan.domain.channels import ReminderChannel
 from rowan.gateways.email import EmailConnection
 from rowan.models.reminder_log import ReminderLog
@@ -26,6 +28,10 @@ from rowan.services.telegram import send_chat_message
 
 # Small enough that a batch's data is at most seconds old when its last message is sent.
 USER_BATCH_SIZE = 200
+# Bounds how long the write lock is held after a bulk load.
+CIRCLE_BATCH_SIZE = 200
+# SQLite does not queue writers: a waiting request retries every 100 ms, and needs a gap that long.
+WRITER_GAP_SECONDS = 0.1
 
 
 def send_reminders(context: AppContext) -> None:
@@ -48,10 +54,22 @@ def _find_time_zones_to_check(context: AppContext, now: datetime) -> dict[date, 
     with context.database.begin_read() as session:
         if not reminder_checks.has_changes(session):
             return reminder_checks.find_unchecked_time_zones(session, now)
-    with context.database.begin_write() as session:
-        reminder_checks.reset_checks_after_changes(session)
+    _reset_checks_after_changes(context.database)
     with context.database.begin_read() as session:
         return reminder_checks.find_unchecked_time_zones(session, now)
+
+
+def _reset_checks_after_changes(database: Database) -> None:
+    with database.begin_read() as session:
+        circle_ids = reminder_checks.find_changed_circle_ids(session)
+    for start in range(0, len(circle_ids), CIRCLE_BATCH_SIZE):
+        if start > 0:
+            sleep(WRITER_GAP_SECONDS)
+        batch_ids = circle_ids[start : start + CIRCLE_BATCH_SIZE]
+        with database.begin_write() as session:
+            reminder_checks.reset_circle_checks(session, batch_ids)
+    with database.begin_write() as session:
+        reminder_checks.reset_user_checks(session, User.has_reminder_changes)
 
 
 class _ReminderRun:

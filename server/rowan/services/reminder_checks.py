@@ -10,7 +10,18 @@ from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select, union, update
+from sqlalchemy import (
+    ColumnElement,
+    ColumnExpressionArgument,
+    and_,
+    delete,
+    exists,
+    func,
+    or_,
+    select,
+    union,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from rowan.domain.send_time import get_send_date
@@ -36,27 +47,34 @@ def has_changes(session: Session) -> bool:
     return bool(session.scalar(_SELECT_HAS_CHANGES))
 
 
-def reset_checks_after_changes(session: Session) -> None:
-    """Consume the change flags, and make every affected user unchecked."""
-    changed_circle_ids = select(DateEvent.circle_id).where(DateEvent.has_reminder_changes)
-    affected_user_ids = union(
-        select(Membership.user_id).where(Membership.circle_id.in_(changed_circle_ids)),
-        select(Membership.user_id).where(Membership.has_reminder_changes),
-        select(User.id).where(User.has_reminder_changes),
+def find_changed_circle_ids(session: Session) -> Sequence[UUID]:
+    statement = union(
+        select(DateEvent.circle_id).where(DateEvent.has_reminder_changes),
+        select(Membership.circle_id).where(Membership.has_reminder_changes),
     )
-    session.execute(
-        update(User)
-        .where(User.id.in_(affected_user_ids))
-        .values(reminders_checked_on=None, has_reminder_changes=False)
-        .execution_options(synchronize_session=False)
-    )
+    return session.scalars(statement.execution_options(include_deleted=True)).all()
+
+
+def reset_circle_checks(session: Session, circle_ids: Sequence[UUID]) -> None:
+    """Make the circles' members unchecked, and clear the change flags in those circles."""
+    member_ids = select(Membership.user_id).where(Membership.circle_id.in_(circle_ids))
+    reset_user_checks(session, User.id.in_(member_ids))
     for model in (DateEvent, Membership):
         session.execute(
             update(model)
-            .where(model.has_reminder_changes)
+            .where(model.circle_id.in_(circle_ids), model.has_reminder_changes)
             .values(has_reminder_changes=False)
             .execution_options(synchronize_session=False, include_deleted=True)
         )
+
+
+def reset_user_checks(session: Session, criterion: ColumnExpressionArgument[bool]) -> None:
+    session.execute(
+        update(User)
+        .where(criterion)
+        .values(reminders_checked_on=None, has_reminder_changes=False)
+        .execution_options(synchronize_session=False)
+    )
 
 
 def find_unchecked_time_zones(session: Session, now: datetime) -> dict[date, set[str]]:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from rowan.context import AppContext
 from rowan.domain.enums import Locale
-from rowan.errors import UnavailableError
+from rowan.errors import ConflictError, UnavailableError
 from rowan.gateways.errors import DeliveryError
 from rowan.gateways.telegram import ChatLostError, TelegramMessage
 from rowan.models.user import User
@@ -20,6 +20,8 @@ LINK_TOKEN_LIFETIME = timedelta(minutes=15)
 
 def create_link_url(context: AppContext, user_id: UUID) -> str:
     """Return the bot's deep link with a new one-time token, which replaces any earlier one."""
+    if not context.telegram_gateway.is_configured:
+        raise ConflictError("telegram_not_configured", "ROWAN_TELEGRAM_BOT_TOKEN is not set.")
     try:
         bot_username = context.telegram_gateway.get_bot_username()
     except DeliveryError as error:

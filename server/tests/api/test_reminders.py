@@ -73,7 +73,7 @@ def test_test_reminder_is_allowed_once_in_30_seconds(owner, clock):
     assert owner.post("/me/test-reminder").status_code == 200
 
 
-def test_telegram_link_is_unavailable_without_a_bot_token(owner):
+def test_telegram_link_is_refused_without_a_bot_token(owner):
     response = owner.post("/me/telegram-link")
 
-    assert (response.status_code, response.json()["code"]) == (503, "telegram_unavailable")
+    assert (response.status_code, response.json()["code"]) == (409, "telegram_not_configured")
