@@ -60,13 +60,6 @@ export function ChronicleScreen({ personId }: { personId?: string }): ReactEleme
     setPersonFilter();
   }
 
-  const prompts = (
-    <View className="gap-3">
-      <AskInTimeCard />
-      <NewsletterLink />
-    </View>
-  );
-
   const listHeader = (
     <View className="gap-3 pb-3">
       {(isFiltered || !hasNoStories) && (
@@ -78,7 +71,7 @@ export function ChronicleScreen({ personId }: { personId?: string }): ReactEleme
         />
       )}
       {!isFiltered && <DraftList />}
-      {!isFiltered && !hasNoStories && prompts}
+      {!isFiltered && query.data && !hasNoStories && <AskInTimeCard />}
       {matchCount ? (
         <Text variant="label" aria-live="polite" className="px-1">
           {t('stories.filters.resultCount', { count: matchCount })}
@@ -104,7 +97,8 @@ export function ChronicleScreen({ personId }: { personId?: string }): ReactEleme
         message={t('stories.empty.message')}
         action={{ label: t('stories.empty.action'), onPress: openEditor }}
       />
-      {prompts}
+      <AskInTimeCard />
+      <NewsletterLink />
     </View>
   );
 
@@ -119,7 +113,12 @@ export function ChronicleScreen({ personId }: { personId?: string }): ReactEleme
         />
       }
     >
-      <StoryFeed query={query} header={listHeader} emptyState={emptyState} />
+      <StoryFeed
+        query={query}
+        header={listHeader}
+        emptyState={emptyState}
+        afterFirstStory={isFiltered ? undefined : <NewsletterLink />}
+      />
     </Screen>
   );
 }

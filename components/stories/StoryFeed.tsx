@@ -32,10 +32,20 @@ function NextPageState({ query }: { query: FeedQuery }): ReactElement | null {
   return null;
 }
 
-type StoryFeedProps = { query: FeedQuery; header: ReactElement; emptyState: ReactElement };
+type StoryFeedProps = {
+  query: FeedQuery;
+  header: ReactElement;
+  emptyState: ReactElement;
+  afterFirstStory?: ReactElement;
+};
 
 /** Loads the next page as the end of the list approaches. */
-export function StoryFeed({ query, header, emptyState }: StoryFeedProps): ReactElement {
+export function StoryFeed({
+  query,
+  header,
+  emptyState,
+  afterFirstStory,
+}: StoryFeedProps): ReactElement {
   const refreshCircle = useRefreshCircle();
   const skeleton = [0, 1, 2].map((index) => <Skeleton key={index} className="h-40" />);
 
@@ -50,9 +60,10 @@ export function StoryFeed({ query, header, emptyState }: StoryFeedProps): ReactE
       data={query.data?.stories}
       keyExtractor={(story) => story.id}
       getItemType={(story) => (story.photos.length > 0 ? 'photo' : 'text')}
-      renderItem={({ item }) => (
-        <View className="pb-3">
+      renderItem={({ item, index }) => (
+        <View className="gap-3 pb-3">
           <StoryCard story={item} />
+          {index === 0 && afterFirstStory}
         </View>
       )}
       ListHeaderComponent={header}

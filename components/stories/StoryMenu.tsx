@@ -49,9 +49,9 @@ export function StoryMenu({ story }: { story: Story }): ReactElement {
     <>
       <IconButton icon="ellipsis-horizontal" label={t('stories.page.menu')} onPress={sheet.open} />
       {story.can_edit ? (
-        <MenuSheet sheet={sheet} title={story.title} items={items} />
+        <MenuSheet sheet={sheet} title={t('stories.page.menu')} items={items} />
       ) : (
-        <Sheet sheet={sheet} title={story.title}>
+        <Sheet sheet={sheet} title={t('stories.page.menu')}>
           <Banner icon="lock-closed-outline" message={describeEditRefusal(story, t)} />
         </Sheet>
       )}

@@ -14,6 +14,7 @@ import {
 import { useTranslation } from '@/lib/i18n';
 import { useCurrentUser } from '@/lib/queries/me';
 import { useMembers } from '@/lib/queries/members';
+import { useActiveCircle } from '@/lib/session/activeCircle';
 import type { MemberRead } from '@/services/api';
 import { toggleItem } from '@/utils/arrays';
 
@@ -27,7 +28,11 @@ function getSearchText(member: MemberRead): string {
 
 type ViewersFieldProps = { value: string[]; onChange: (userIds: string[]) => void };
 
-function MemberChoices({ value, onChange }: ViewersFieldProps): ReactElement {
+function MemberChoices({
+  value,
+  onChange,
+  isSearchable,
+}: ViewersFieldProps & { isSearchable: boolean }): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   return (
@@ -37,9 +42,7 @@ function MemberChoices({ value, onChange }: ViewersFieldProps): ReactElement {
           items={members.filter((member) => member.user_id !== user.id)}
           getKey={(member) => member.user_id}
           getSearchText={getSearchText}
-          searchLabel={
-            members.length >= MIN_MEMBERS_FOR_SEARCH ? t('stories.form.searchMembers') : undefined
-          }
+          searchLabel={isSearchable ? t('stories.form.searchMembers') : undefined}
           emptyMessage={t('stories.form.noOtherMembers')}
           renderRow={(member) => (
             <ListRow
@@ -62,6 +65,7 @@ export function ViewersField(props: ViewersFieldProps): ReactElement {
   const { t } = useTranslation();
   const sheet = useSheet();
   const names = useMemberNames(props.value);
+  const isSearchable = useActiveCircle().member_count >= MIN_MEMBERS_FOR_SEARCH;
   const label = t('stories.form.viewers');
   return (
     <>
@@ -75,10 +79,10 @@ export function ViewersField(props: ViewersFieldProps): ReactElement {
         sheet={sheet}
         title={label}
         isScrollable={false}
-        isTall
+        isTall={isSearchable}
         footer={<Button label={t('common.done')} onPress={sheet.close} />}
       >
-        <MemberChoices {...props} />
+        <MemberChoices {...props} isSearchable={isSearchable} />
       </Sheet>
     </>
   );

@@ -3,8 +3,8 @@ import type { RussianCatalog } from '../types';
 
 export const stories: RussianCatalog<typeof english> = {
   title: 'Летопись',
-  subtitle: 'Что помнит ваша семья',
-  subtitleForOthers: 'Ваши общие воспоминания',
+  subtitle: 'Память семьи',
+  subtitleForOthers: 'Общая память',
   write: 'Написать историю',
   kinds: { memory: 'Воспоминание', milestone: 'Важное событие', tradition: 'Традиция' },
   since: 'с %{year} года',

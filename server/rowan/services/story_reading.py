@@ -44,10 +44,16 @@ def list_stories(session: Session, viewer: Viewer, query: StoryQuery) -> StoryPa
     # One extra row shows whether another page follows.
     stories = session.scalars(statement.limit(query.limit + 1)).all()
     page = stories[: query.limit]
+    has_next_page = len(stories) > query.limit
+    if query.cursor is None and not has_next_page:
+        # Saves a second scan of every story's text for the usual search, which has few results.
+        total_count = len(page)
+    else:
+        total_count = session.execute(select(func.count(Story.id)).where(*filters)).scalar_one()
     return StoryPage(
         items=read_stories(session, viewer, page),
-        next_cursor=_format_cursor(page[-1]) if len(stories) > query.limit else None,
-        total_count=session.execute(select(func.count(Story.id)).where(*filters)).scalar_one(),
+        next_cursor=_format_cursor(page[-1]) if has_next_page else None,
+        total_count=total_count,
     )
 
 
@@ -57,6 +63,8 @@ def read_story(session: Session, viewer: Viewer, story: Story) -> StoryRead:
 
 def read_stories(session: Session, viewer: Viewer, stories: Sequence[Story]) -> list[StoryRead]:
     """Add the author, tags, viewers and photos, with four statements for any number of stories."""
+    if not stories:
+        return []
     story_ids = [story.id for story in stories]
     author_ids = {story.created_by for story in stories}
     authors = session.execute(select(User.id, User.display_name).where(User.id.in_(author_ids)))
