@@ -18,6 +18,7 @@ REQUIRED_BODIES = {
     "/relations/{relation_id}": {"qualifier": "biological"},
     "/relatives": {"kind": "parent", "new_person": {"first_name": "Leo"}},
     "/dates/{kind}": {"date": None},
+    "/merge": {"duplicate_id": str(uuid4())},
     "/portrait": {"photo_id": str(uuid4())},
 }
 

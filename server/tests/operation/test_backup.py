@@ -15,10 +15,10 @@ def add_story_with_photo(client, circle_path):
     return response.raise_for_status().json()["id"]
 
 
-def test_backup_taken_under_writes_restores_every_story_with_its_photo(server, smtp_sink, tmp_path):
-    client = server.create_client("anna@example.com")
-    circle = client.post("/circles", json={"name": "Smiths", "type": "family"}).json()
-    circle_path = f"/circles/{circle['id']}"
+def test_backup_taken_under_writes_restores_every_story_with_its_photo(
+    server, server_client, server_circle_path, smtp_sink, tmp_path
+):
+    client, circle_path = server_client, server_circle_path
     first_story_id = add_story_with_photo(client, circle_path)
     backup_finished = threading.Event()
 

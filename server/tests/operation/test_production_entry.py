@@ -1,12 +1,15 @@
 import re
+from contextlib import closing
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
 import httpx
 import pytest
+from sqlalchemy import select
 from typer.testing import CliRunner
 
 from rowan.cli import cli
+from rowan.models.user import SignInCode
 from tests.support.api_user import build_date
 
 
@@ -45,6 +48,21 @@ def test_production_server_has_no_dev_routes(server):
     response = httpx.post(f"{server.url}/dev/sessions", json={"email": "anna@example.com"})
 
     assert response.status_code == 404
+
+
+def test_rate_limit_uses_the_client_address_that_the_proxy_reports(server):
+    # The proxy appends the real address to whatever the client sent.
+    headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.7"}
+
+    httpx.post(
+        f"{server.url}/auth/request",
+        json={"email": "anna@example.com"},
+        headers=headers,
+        timeout=60,
+    )
+
+    with closing(server.open_context().database) as database, database.begin_read() as session:
+        assert session.scalar(select(SignInCode.client_address)) == "203.0.113.7"
 
 
 def test_sigterm_stops_the_scheduler_and_exits_cleanly(server):
