@@ -13,6 +13,7 @@ from rowan.domain.imports.records import PersonFields
 FIRST_NAME_TAG = "_FIRST"
 
 _TWO_LAST_NAMES = re.compile(r"([^()]*)\(([^()]+)\)")
+_PLAIN_WORD = re.compile(r"(?:[^\W_]|[-'’.])+")
 _UNKNOWN_NAME = re.compile(r"[?_.\-]*|N\.?N\.?|@[NP]\.N\.")
 
 
@@ -35,6 +36,14 @@ def read_name(individual: TrueLine) -> PersonFields:
         last_name=married_name or name.last_name,
         birth_last_name=birth_last_name,
     )
+
+
+def is_plain_name(first_name: str | None, middle_name: str | None, last_name: str | None) -> bool:
+    """Return True if the standard tags alone are read back as these exact parts."""
+    if not first_name or not last_name or " " in first_name:
+        return False
+    words = f"{first_name} {middle_name or ''} {last_name}".split()
+    return all(_PLAIN_WORD.fullmatch(word) and _clean_name(word) for word in words)
 
 
 def has_two_last_names(individual: TrueLine) -> bool:

@@ -11,7 +11,7 @@ from rowan.domain.imports.gedcom.dates import format_gedcom_date
 from rowan.domain.imports.gedcom.export_families import ExportFamily, group_into_families
 from rowan.domain.imports.gedcom.families import NOT_PARTNERS_STATUS, UNMARRIED_STATUS
 from rowan.domain.imports.gedcom.lines import TWIN_ROLE
-from rowan.domain.imports.gedcom.names import FIRST_NAME_TAG
+from rowan.domain.imports.gedcom.names import FIRST_NAME_TAG, is_plain_name
 from rowan.domain.imports.records import ParsedRelation, PersonFields
 
 # A line holds 255 bytes, and a character takes up to 4.
@@ -108,7 +108,9 @@ def _write_name(fields: PersonFields, last_name: str) -> Iterator[str]:
         yield from _write_value(2, "GIVN", given_names)
     if last_name:
         yield from _write_value(2, "SURN", last_name)
-    yield from _write_value(2, FIRST_NAME_TAG, fields.first_name or "")
+    # Other programs warn about an unknown tag, so it is written only where it is needed.
+    if not is_plain_name(fields.first_name, fields.middle_name, last_name):
+        yield from _write_value(2, FIRST_NAME_TAG, fields.first_name or "")
 
 
 def _write_event(tag: str, value: DateValue | None) -> list[str]:
