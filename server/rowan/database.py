@@ -4,9 +4,10 @@ import sqlite3
 from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
 from pathlib import Path
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import URL, Connection, Engine, create_engine, event
+from sqlalchemy import URL, Connection, Engine, Executable, create_engine, event
 from sqlalchemy.orm import Session
 
 from rowan.visibility import ViewerSession
@@ -60,6 +61,13 @@ class Database:
     def close(self) -> None:
         self.read_engine.dispose()
         self.write_engine.dispose()
+
+
+def fetch_dictionaries(session: Session, statement: Executable) -> list[dict[str, Any]]:
+    """Return the rows keyed by column name, several times faster than Row._asdict()."""
+    result = session.execute(statement)
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 @contextmanager

@@ -1,7 +1,7 @@
 """Server-side texts, read from locales/<locale>/<feature>.toml."""
 
 import tomllib
-from functools import cache
+from functools import cache, lru_cache
 from importlib.resources import files
 from typing import TypeAlias
 
@@ -30,6 +30,17 @@ def get_babel_locale(locale: Locale) -> babel.Locale:
     return babel.Locale.parse("en_GB" if locale == Locale.EN else locale)
 
 
+# Cached, because Babel's rules are slow and a list evaluates one per row.
+@lru_cache(maxsize=1024)
+def _get_plural_category(locale: Locale, count: int) -> str:
+    return get_babel_locale(locale).plural_form(count)
+
+
+@lru_cache(maxsize=1024)
+def get_ordinal_category(locale: Locale, number: int) -> str:
+    return get_babel_locale(locale).ordinal_form(number)
+
+
 def translate(locale: Locale, key: str, count: int | None = None, **values: object) -> str:
     """Return the text at the dotted `key`, with its `{placeholders}` filled from `values`.
 
@@ -43,8 +54,7 @@ def translate(locale: Locale, key: str, count: int | None = None, **values: obje
     if count is not None:
         values["count"] = count
         if not isinstance(entry, str):
-            category = get_babel_locale(locale).plural_form(count)
-            entry = entry[category]
+            entry = entry[_get_plural_category(locale, count)]
     if not isinstance(entry, str):
         raise KeyError(f"key={key!r} names a table; a plural requires count")
     return entry.format(**values)

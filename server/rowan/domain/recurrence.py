@@ -68,7 +68,12 @@ def compute_next_dates(rule: Rule, from_date: date, occurrence_count: int) -> li
         return [rule.date] if rule.date >= from_date else []
     # A rule near New Year can skip a Gregorian year, but never two in a row.
     last_year = min(from_date.year + occurrence_count + 2, MAX_YEAR)
-    return compute_dates_between(rule, from_date, date(last_year, 12, 31))[:occurrence_count]
+    dates: list[date] = []
+    for year in range(from_date.year, last_year + 1):
+        dates += [day for day in compute_dates_in_year(rule, year) if day >= from_date]
+        if len(dates) >= occurrence_count:
+            break
+    return dates[:occurrence_count]
 
 
 def count_years_between(rule: Rule, start_date: date, occurrence_date: date) -> int:

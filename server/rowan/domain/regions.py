@@ -1,7 +1,7 @@
 """Countries and time zones, named in the reader's language. Hermes has no Intl.DisplayNames."""
 
 from functools import cache
-from zoneinfo import available_timezones
+from zoneinfo import ZoneInfo, available_timezones
 
 import babel
 from babel.core import get_global
@@ -40,5 +40,12 @@ def get_time_zone_countries() -> dict[str, str]:
     }
 
 
+@cache
 def get_time_zone_city(zone_id: str, locale: Locale) -> str:
     return get_timezone_location(zone_id, locale=locale, return_city=True)
+
+
+@cache
+def load_time_zone(zone_id: str) -> ZoneInfo:
+    """ZoneInfo's own cache holds eight zones, so a list of all zones would reread every file."""
+    return ZoneInfo(zone_id)

@@ -7,13 +7,15 @@ from alembic import context
 from sqlalchemy import TypeDecorator
 
 from rowan.database import create_sqlite_engine
-from rowan.models.base import Base
+from rowan.models.base import Base, CachedUuid
 
 
 def render_item(item_type: str, item: object, _context: object) -> str | Literal[False]:
     """Render a custom type as its storage type, so that revisions do not import the models."""
     if item_type == "type" and isinstance(item, TypeDecorator):
         return f"sa.{item.impl!r}"
+    if item_type == "type" and isinstance(item, CachedUuid):
+        return "sa.Uuid()"
     return False
 
 

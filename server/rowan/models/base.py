@@ -1,16 +1,33 @@
 """The declarative base and the column types that Python annotations map to."""
 
 import json
+from collections.abc import Callable
 from datetime import UTC, datetime
 from enum import StrEnum
 from functools import lru_cache
 from typing import Any, ClassVar
+from uuid import UUID
 
-from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator
+from sqlalchemy import DateTime, Dialect, Enum, MetaData, Text, TypeDecorator, Uuid
 from sqlalchemy.orm import DeclarativeBase
 
 from rowan.domain.date_value import DateValue
 from rowan.domain.enums import DatePrecision
+
+
+class CachedUuid(Uuid[UUID]):
+    """Parses each ID once. A family graph repeats an ID in every relation of that person."""
+
+    def result_processor(
+        self, dialect: Dialect, coltype: object
+    ) -> Callable[[str | None], UUID | None]:
+        return _parse_uuid
+
+
+# Holds the IDs of a few large responses, in about 8 MB.
+@lru_cache(maxsize=32_768)
+def _parse_uuid(text: str | None) -> UUID | None:
+    return None if text is None else UUID(text)
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -66,6 +83,7 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map: ClassVar[dict[Any, Any]] = {
+        UUID: CachedUuid,
         datetime: UtcDateTime,
         DateValue: DateValueJson,
         StrEnum: Enum(StrEnum, native_enum=False, length=20, values_callable=_list_enum_values),

@@ -1,8 +1,18 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
+
+
+def build_deleted_records_index(table_name: str) -> Index:
+    """A partial index, so that Recently deleted and the purge read only deleted rows."""
+    return Index(
+        f"ix_{table_name}_deleted",
+        "circle_id",
+        "deleted_at",
+        sqlite_where=text("deleted_at IS NOT NULL"),
+    )
 
 
 class CircleRecord:

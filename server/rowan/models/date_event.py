@@ -12,7 +12,7 @@ from rowan.domain.enums import DateKind, DatePrecision, RuleType
 from rowan.domain.occurrences import DEFAULT_OFFSETS_DAYS
 from rowan.domain.rules import Rule, build_rule
 from rowan.models.base import Base
-from rowan.models.circle_record import CircleRecord
+from rowan.models.circle_record import CircleRecord, build_deleted_records_index
 from rowan.models.reminder_changes import ReminderChangeFlag
 
 
@@ -46,8 +46,11 @@ def _parse_rule(text: str) -> Rule:
 
 class DateEvent(ReminderChangeFlag, CircleRecord, Base):
     __tablename__ = "date_events"
-    # Covers the query for the distinct rules of all circles.
-    __table_args__ = (Index(None, "rule", "deleted_at"),)
+    __table_args__ = (
+        # Covers the query for the distinct rules of all circles.
+        Index(None, "rule", "deleted_at"),
+        build_deleted_records_index(__tablename__),
+    )
 
     person_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("people.id", ondelete="CASCADE"), index=True

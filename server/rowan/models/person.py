@@ -5,11 +5,12 @@ from sqlalchemy.orm import Mapped, mapped_column
 from rowan.domain.date_value import DateValue
 from rowan.domain.enums import Gender
 from rowan.models.base import Base
-from rowan.models.circle_record import CircleRecord
+from rowan.models.circle_record import CircleRecord, build_deleted_records_index
 
 
 class Person(CircleRecord, Base):
     __tablename__ = "people"
+    __table_args__ = (build_deleted_records_index(__tablename__),)
 
     # Empty for a placeholder and for an imported person whose first name is unknown.
     first_name: Mapped[str]

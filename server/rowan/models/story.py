@@ -8,7 +8,7 @@ from rowan.domain.date_value import DateValue
 from rowan.domain.enums import StoryKind, StoryVisibility
 from rowan.domain.search_text import normalize_search_text
 from rowan.models.base import Base
-from rowan.models.circle_record import CircleRecord
+from rowan.models.circle_record import CircleRecord, build_deleted_records_index
 
 
 def build_search_text(title: str, body: str) -> str:
@@ -25,7 +25,19 @@ class Story(CircleRecord, Base):
     """created_by is the author; the API names it author_id."""
 
     __tablename__ = "stories"
-    __table_args__ = (Index("ix_stories_feed_order", "circle_id", "created_at", "id"),)
+    __table_args__ = (
+        # The last three columns let the row rules filter a count without reading the long rows.
+        Index(
+            "ix_stories_feed_order",
+            "circle_id",
+            "created_at",
+            "id",
+            "deleted_at",
+            "visibility",
+            "created_by",
+        ),
+        build_deleted_records_index(__tablename__),
+    )
 
     title: Mapped[str]
     kind: Mapped[StoryKind]

@@ -1,11 +1,11 @@
+from collections.abc import Set
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
-from rowan.domain.enums import Locale
-from rowan.domain.kinship import FamilyGraph, compute_chain, compute_labels
+from rowan.domain.kinship import FamilyGraph, compute_chain, compute_close_labels, compute_labels
 from rowan.domain.relation_rules import RelationLink
 from rowan.models.person import Person
 from rowan.models.relation import Relation
@@ -23,7 +23,7 @@ def load_relation_links(session: Session, circle_id: UUID) -> list[RelationLink]
             Relation.twin_group,
         ).where(Relation.circle_id == circle_id)
     )
-    return [RelationLink(*row) for row in rows]
+    return [RelationLink._make(row) for row in rows]
 
 
 def load_family_graph(session: Session, circle_id: UUID) -> FamilyGraph:
@@ -33,18 +33,18 @@ def load_family_graph(session: Session, circle_id: UUID) -> FamilyGraph:
     ).all()
     return FamilyGraph(
         load_relation_links(session, circle_id),
-        genders={person.id: person.gender for person in people},
-        placeholder_ids={person.id for person in people if person.is_placeholder},
+        genders={person_id: gender for person_id, gender, _ in people},
+        placeholder_ids={person_id for person_id, _, is_placeholder in people if is_placeholder},
     )
 
 
-def get_kinship_labels(
-    session: Session, circle_id: UUID, viewer_person_id: UUID | None, locale: Locale
-) -> dict[UUID, str]:
-    """Return labels by person ID. The viewer's own person and people with no path are absent."""
-    if viewer_person_id is None:
+def get_kinship_labels(session: Session, viewer: Viewer, person_ids: Set[UUID]) -> dict[UUID, str]:
+    """Return the labels of `person_ids`, except the viewer's own person and those with no path."""
+    me_person_id = viewer.membership.me_person_id
+    if me_person_id is None or not person_ids:
         return {}
-    return compute_labels(load_family_graph(session, circle_id), viewer_person_id, locale)
+    graph = load_family_graph(session, viewer.circle.id)
+    return compute_labels(graph, me_person_id, viewer.user.locale, person_ids)
 
 
 def get_person_kinship(session: Session, viewer: Viewer, person_id: UUID) -> PersonKinship:
@@ -53,12 +53,12 @@ def get_person_kinship(session: Session, viewer: Viewer, person_id: UUID) -> Per
     locale = viewer.user.locale
     me_person_id = viewer.membership.me_person_id
 
-    labels = compute_labels(graph, person.id, locale)
+    labels = compute_close_labels(graph, person.id, locale)
     chain = compute_chain(graph, me_person_id, person.id, locale) if me_person_id else []
     return PersonKinship(
         close_relatives=[
-            LabelledPerson(person_id=relative_id, label=labels[relative_id])
-            for relative_id in sorted(graph.get_close_relative_ids(person.id))
+            LabelledPerson(person_id=relative_id, label=label)
+            for relative_id, label in sorted(labels.items())
         ],
         chain=[LabelledPerson.model_validate(link) for link in chain],
     )

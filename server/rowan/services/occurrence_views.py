@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,7 +11,7 @@ from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer, can_edit_record
-from rowan.database import Database
+from rowan.database import Database, fetch_dictionaries
 from rowan.domain.enums import DateKind, Locale
 from rowan.domain.occurrences import (
     EventDetails,
@@ -18,10 +19,12 @@ from rowan.domain.occurrences import (
     compute_next_occurrences,
     compute_occurrences,
 )
+from rowan.domain.rules import Rule
 from rowan.errors import InvalidFieldError, NotFoundError
 from rowan.models.date_event import DateEvent, DateMute
 from rowan.models.relation import Relation
 from rowan.schemas.dates import DateEventRead, OccurrenceRead
+from rowan.schemas.rules import RuleFields
 from rowan.services.holidays import load_public_holidays
 from rowan.services.kinship import get_kinship_labels
 from rowan.services.occurrence_wording import describe_occurrence
@@ -30,6 +33,16 @@ from rowan.translation import translate
 
 MAX_RANGE_DAYS = 1830
 DETAIL_OCCURRENCE_COUNT = 3
+
+# What DateEventRead needs besides EventDetails.
+_RECORD_COLUMNS = (
+    DateEvent.id,
+    DateEvent.version,
+    DateEvent.created_by,
+    DateEvent.person_id,
+    DateEvent.relation_id,
+    DateEvent.year_precision,
+)
 
 
 @dataclass(frozen=True)
@@ -125,28 +138,45 @@ def _load_event_views(
     time_zone = ZoneInfo(viewer.user.time_zone)
 
     views = []
-    for record in session.scalars(select(DateEvent).where(*criteria).order_by(DateEvent.title)):
-        event = events_by_id[record.id]
+    statement = select(*_RECORD_COLUMNS).where(*criteria).order_by(DateEvent.title)
+    for record in fetch_dictionaries(session, statement):
+        event = events_by_id[record["id"]]
         occurrences = compute_next_occurrences(event, today, occurrence_count, time_zone)
-        view = DateEventRead.model_validate(record)
-        view.can_edit = can_edit_record(viewer, record.created_by)
-        view.is_muted = record.id in serializer.muted_event_ids
-        view.next_occurrences = [serializer.serialize(occurrence) for occurrence in occurrences]
-        views.append(view)
+        views.append(
+            DateEventRead(
+                **record,
+                kind=event.kind,
+                title=event.title,
+                rule_type=event.rule.rule_type,
+                rule=_serialize_rule(event.rule),
+                start_time=event.start_time,
+                duration_min=event.duration_min,
+                time_zone=event.time_zone,
+                base_year=event.base_year,
+                offsets_days=list(event.offsets_days),
+                can_edit=can_edit_record(viewer, record["created_by"]),
+                is_muted=event.id in serializer.muted_event_ids,
+                next_occurrences=[serializer.serialize(occurrence) for occurrence in occurrences],
+            )
+        )
     return views
+
+
+# Any number of events share a few hundred rules.
+@lru_cache(maxsize=1024)
+def _serialize_rule(rule: Rule) -> RuleFields:
+    return RuleFields.model_validate(rule)
 
 
 def _load_serializer(
     session: Session, viewer: Viewer, events: list[EventDetails]
 ) -> _OccurrenceSerializer:
-    has_person = any(event.person is not None for event in events)
-    me_person_id = viewer.membership.me_person_id if has_person else None
-    labels = get_kinship_labels(session, viewer.circle.id, me_person_id, viewer.user.locale)
+    person_ids = {event.person.id for event in events if event.person is not None}
     muted_event_ids = session.scalars(
         select(DateMute.event_id).where(DateMute.user_id == viewer.user.id)
     )
     return _OccurrenceSerializer(
         locale=viewer.user.locale,
         muted_event_ids=set(muted_event_ids),
-        kinship_labels=labels,
+        kinship_labels=get_kinship_labels(session, viewer, person_ids),
     )

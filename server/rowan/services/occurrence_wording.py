@@ -8,7 +8,7 @@ from babel.dates import format_date
 from rowan.domain.enums import DateKind, Locale
 from rowan.domain.occurrences import PERSON_DATE_KINDS, Occurrence
 from rowan.domain.rules import IslamicRule
-from rowan.translation import get_babel_locale, translate
+from rowan.translation import get_babel_locale, get_ordinal_category, translate
 
 
 class OccurrenceText(NamedTuple):
@@ -58,7 +58,7 @@ def _format_detail(occurrence: Occurrence, locale: Locale) -> str:
 def _format_anniversary(occurrence: Occurrence, years: int, locale: Locale) -> str:
     if occurrence.event.is_base_year_approximate:
         return translate(locale, "dates.approximate_anniversary", count=years)
-    category = get_babel_locale(locale).ordinal_form(years)
+    category = get_ordinal_category(locale, years)
     return translate(locale, f"dates.anniversary.ordinal_{category}", years=years)
 
 

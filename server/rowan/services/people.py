@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer, can_edit_record, require_edit_permission
+from rowan.database import fetch_dictionaries
 from rowan.domain.date_value import DateValue
 from rowan.domain.lifespan import is_person_deceased
 from rowan.domain.limits import MAX_PEOPLE_PER_CIRCLE
@@ -49,18 +50,18 @@ def list_people(
     if person_id is not None:
         statement = statement.where(Person.id == person_id)
 
+    rows = fetch_dictionaries(session, statement)
+    labels = get_kinship_labels(session, viewer, {row["id"] for row in rows})
     me_person_id = viewer.membership.me_person_id
-    labels = get_kinship_labels(session, viewer.circle.id, me_person_id, viewer.user.locale)
     today = viewer.today
-    people = []
-    for row in session.execute(statement):
-        values = row._asdict()
-        values["is_deceased"] = is_person_deceased(row.is_deceased, row.birth, row.death, today)
-        values["kinship_label"] = labels.get(row.id)
-        values["is_me"] = row.id == me_person_id
-        values["can_edit"] = can_edit_record(viewer, row.created_by)
-        people.append(PersonRead.model_validate(values))
-    return people
+    for row in rows:
+        row["is_deceased"] = is_person_deceased(
+            row["is_deceased"], row["birth"], row["death"], today
+        )
+        row["kinship_label"] = labels.get(row["id"])
+        row["is_me"] = row["id"] == me_person_id
+        row["can_edit"] = can_edit_record(viewer, row["created_by"])
+    return [PersonRead.model_validate(row) for row in rows]
 
 
 def get_person(session: Session, viewer: Viewer, person_id: UUID) -> PersonRead:

@@ -1,8 +1,12 @@
 from datetime import datetime, timedelta
-from zoneinfo import ZoneInfo
 
 from rowan.domain.enums import Locale
-from rowan.domain.regions import get_country_names, get_time_zone_city, get_time_zone_countries
+from rowan.domain.regions import (
+    get_country_names,
+    get_time_zone_city,
+    get_time_zone_countries,
+    load_time_zone,
+)
 from rowan.schemas.reference import CountryRead, TimeZoneRead
 
 
@@ -17,7 +21,7 @@ def list_time_zones(locale: Locale, now: datetime) -> list[TimeZoneRead]:
     country_names = get_country_names(locale)
     time_zones = []
     for zone_id, country_code in get_time_zone_countries().items():
-        utc_offset = now.astimezone(ZoneInfo(zone_id)).utcoffset() or timedelta()
+        utc_offset = now.astimezone(load_time_zone(zone_id)).utcoffset() or timedelta()
         time_zones.append(
             TimeZoneRead(
                 id=zone_id,

@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer, can_edit_record, require_edit_permission
+from rowan.database import fetch_dictionaries
 from rowan.domain.enums import RelationQualifier, RelationType
 from rowan.domain.relation_rules import (
     MAX_BIOLOGICAL_PARENTS,
@@ -64,8 +65,8 @@ def list_relations(
     if relation_id is not None:
         statement = statement.where(Relation.id == relation_id)
     return [
-        RelationRead(**row._asdict(), can_edit=can_edit_record(viewer, row.created_by))
-        for row in session.execute(statement)
+        RelationRead(**row, can_edit=can_edit_record(viewer, row["created_by"]))
+        for row in fetch_dictionaries(session, statement)
     ]
 
 

@@ -34,13 +34,27 @@ class FamilyGraph:
     ) -> None:
         self.placeholder_ids = placeholder_ids
         self._genders = genders
-        self._steps: defaultdict[UUID, list[Step]] = defaultdict(list)
+        self._links: defaultdict[UUID, list[RelationLink]] = defaultdict(list)
         self._twin_groups: dict[UUID, UUID] = {}
         for link in links:
-            self._add_link(link)
+            self._links[link.from_person].append(link)
+            self._links[link.to_person].append(link)
+            if link.twin_group is not None:
+                self._twin_groups[link.to_person] = link.twin_group
 
     def get_steps(self, person_id: UUID) -> list[Step]:
-        return self._steps.get(person_id, [])
+        return [_build_step(person_id, link) for link in self._links.get(person_id, [])]
+
+    def find_connected_ids(self, person_id: UUID) -> set[UUID]:
+        """Return everyone with a path from `person_id`, who is included."""
+        connected_ids = {person_id}
+        frontier = {person_id}
+        while frontier:
+            links = [link for member_id in frontier for link in self._links.get(member_id, [])]
+            linked_ids = {link.from_person for link in links} | {link.to_person for link in links}
+            frontier = linked_ids - connected_ids
+            connected_ids |= frontier
+        return connected_ids
 
     def get_gender(self, person_id: UUID) -> Gender | None:
         return self._genders.get(person_id)
@@ -72,13 +86,12 @@ class FamilyGraph:
         relative_ids = {step.to_person for step in steps} | sibling_ids
         return relative_ids.difference(self.placeholder_ids, [person_id])
 
-    def _add_link(self, link: RelationLink) -> None:
-        from_person, to_person, relation_type, qualifier, twin_group = link
-        if relation_type == RelationType.PARENT:
-            forward, backward = Direction.CHILD, Direction.PARENT
-        else:
-            forward = backward = Direction.PARTNER
-        self._steps[from_person].append(Step(from_person, to_person, forward, qualifier))
-        self._steps[to_person].append(Step(to_person, from_person, backward, qualifier))
-        if twin_group is not None:
-            self._twin_groups[to_person] = twin_group
+
+def _build_step(person_id: UUID, link: RelationLink) -> Step:
+    is_forward = link.from_person == person_id
+    if link.type == RelationType.PARTNER:
+        direction = Direction.PARTNER
+    else:
+        direction = Direction.CHILD if is_forward else Direction.PARENT
+    to_person = link.to_person if is_forward else link.from_person
+    return Step(person_id, to_person, direction, link.qualifier)

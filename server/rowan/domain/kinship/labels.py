@@ -1,10 +1,10 @@
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from typing import NamedTuple
 from uuid import UUID
 
 from rowan.domain.enums import Gender, Locale
 from rowan.domain.kinship.graph import FamilyGraph, Step
-from rowan.domain.kinship.paths import find_paths
+from rowan.domain.kinship.paths import find_path, find_paths
 from rowan.domain.kinship.roles import Kin, Role, classify_path
 from rowan.domain.kinship.terms_en import ENGLISH
 from rowan.domain.kinship.terms_ru import RUSSIAN
@@ -21,26 +21,41 @@ class ChainLink(NamedTuple):
     label: str
 
 
-def compute_labels(graph: FamilyGraph, viewer_id: UUID, locale: Locale) -> dict[UUID, str]:
-    """Label everyone with a path from `viewer_id`. The viewer has no label."""
+def compute_labels(
+    graph: FamilyGraph, viewer_id: UUID, locale: Locale, person_ids: Set[UUID] | None = None
+) -> dict[UUID, str]:
+    """Label everyone with a path from `viewer_id`, or only `person_ids`. The viewer has none."""
     vocabulary = VOCABULARIES[locale]
     distant_terms = vocabulary.nominative.terms[Role.RELATIVE]
     distant_labels = {gender: distant_terms.get_form(gender) for gender in (*Gender, None)}
+    paths = find_paths(graph, viewer_id, MAX_LABELLED_STEPS)
 
+    relative_ids = graph.find_connected_ids(viewer_id) - {viewer_id}
+    if person_ids is not None:
+        relative_ids &= person_ids
     labels = {}
-    for person_id, path in find_paths(graph, viewer_id).items():
-        if path.step_count > MAX_LABELLED_STEPS:
-            labels[person_id] = distant_labels[graph.get_gender(person_id)]
-        else:
+    for person_id in relative_ids:
+        if path := paths.get(person_id):
             labels[person_id] = _describe_path(graph, path.list_steps(), vocabulary)
+        else:
+            labels[person_id] = distant_labels[graph.get_gender(person_id)]
     return labels
+
+
+def compute_close_labels(graph: FamilyGraph, person_id: UUID, locale: Locale) -> dict[UUID, str]:
+    """Label the parents, partners, children and siblings of `person_id`."""
+    paths = find_paths(graph, person_id, max_step_count=2)
+    return {
+        relative_id: _describe_path(graph, paths[relative_id].list_steps(), VOCABULARIES[locale])
+        for relative_id in graph.get_close_relative_ids(person_id)
+    }
 
 
 def compute_chain(
     graph: FamilyGraph, viewer_id: UUID, person_id: UUID, locale: Locale
 ) -> list[ChainLink]:
     """List the people on the path from `viewer_id` to `person_id`, without placeholders."""
-    path = find_paths(graph, viewer_id).get(person_id)
+    path = find_path(graph, viewer_id, person_id)
     if path is None:
         return []
 

@@ -1,6 +1,7 @@
-"""One breadth-first traversal that finds the best path from a viewer to every relative."""
+"""A breadth-first traversal that finds the best paths from a viewer to their relatives."""
 
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
+from itertools import islice
 from typing import NamedTuple
 from uuid import UUID
 
@@ -23,7 +24,6 @@ CO_PARENT_COST = 8
 class PathNode(NamedTuple):
     """The end of a path, as a linked list that leads back to the viewer."""
 
-    step_count: int
     cost: int
     step: Step
     previous: "PathNode | None"
@@ -37,16 +37,30 @@ class PathNode(NamedTuple):
         return steps[::-1]
 
 
-def find_paths(graph: FamilyGraph, viewer_id: UUID) -> dict[UUID, PathNode]:
-    """Return the best path to each person that is reachable from `viewer_id`."""
+def find_paths(graph: FamilyGraph, viewer_id: UUID, max_step_count: int) -> dict[UUID, PathNode]:
+    """Return the best path to each person at most `max_step_count` steps from `viewer_id`."""
     paths: dict[UUID, PathNode] = {}
+    for frontier in islice(_iterate_frontiers(graph, viewer_id), max_step_count):
+        paths.update(frontier)
+    return paths
+
+
+def find_path(graph: FamilyGraph, viewer_id: UUID, person_id: UUID) -> PathNode | None:
+    """Return the best path of any length from `viewer_id` to `person_id`."""
+    for frontier in _iterate_frontiers(graph, viewer_id):
+        if person_id in frontier:
+            return frontier[person_id]
+    return None
+
+
+def _iterate_frontiers(graph: FamilyGraph, viewer_id: UUID) -> Iterator[dict[UUID, PathNode]]:
+    """Yield the best paths of one step, then those of two steps, and so on."""
     visited_ids = {viewer_id}
     frontier = _expand_frontier(graph, {viewer_id: None}, visited_ids)
     while frontier:
-        paths.update(frontier)
+        yield frontier
         visited_ids.update(frontier)
         frontier = _expand_frontier(graph, frontier, visited_ids)
-    return paths
 
 
 def _expand_frontier(
@@ -67,10 +81,10 @@ def _expand_frontier(
 def _extend_path(path: PathNode | None, step: Step) -> PathNode:
     cost = QUALIFIER_COSTS[step.qualifier]
     if path is None:
-        return PathNode(1, cost, step, None)
+        return PathNode(cost, step, None)
     if path.step.direction == Direction.CHILD and step.direction == Direction.PARENT:
         cost += CO_PARENT_COST
-    return PathNode(path.step_count + 1, path.cost + cost, step, path)
+    return PathNode(path.cost + cost, step, path)
 
 
 def _get_sort_key(path: PathNode) -> tuple[int, bool, UUID]:

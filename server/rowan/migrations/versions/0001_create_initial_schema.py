@@ -214,6 +214,12 @@ def upgrade() -> None:
     with op.batch_alter_table("people", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_people_circle_id"), ["circle_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_people_created_by"), ["created_by"], unique=False)
+        batch_op.create_index(
+            "ix_people_deleted",
+            ["circle_id", "deleted_at"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NOT NULL"),
+        )
 
     op.create_table(
         "stories",
@@ -252,7 +258,15 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_stories_circle_id"), ["circle_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_stories_created_by"), ["created_by"], unique=False)
         batch_op.create_index(
-            "ix_stories_feed_order", ["circle_id", "created_at", "id"], unique=False
+            "ix_stories_deleted",
+            ["circle_id", "deleted_at"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "ix_stories_feed_order",
+            ["circle_id", "created_at", "id", "deleted_at", "visibility", "created_by"],
+            unique=False,
         )
 
     op.create_table(
@@ -593,6 +607,12 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_date_events_circle_id"), ["circle_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_date_events_created_by"), ["created_by"], unique=False)
         batch_op.create_index(
+            "ix_date_events_deleted",
+            ["circle_id", "deleted_at"],
+            unique=False,
+            sqlite_where=sa.text("deleted_at IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_date_events_has_reminder_changes"),
             ["has_reminder_changes"],
             unique=False,
@@ -686,6 +706,9 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_date_events_relation_id"))
         batch_op.drop_index(batch_op.f("ix_date_events_person_id"))
         batch_op.drop_index(batch_op.f("ix_date_events_has_reminder_changes"))
+        batch_op.drop_index(
+            "ix_date_events_deleted", sqlite_where=sa.text("deleted_at IS NOT NULL")
+        )
         batch_op.drop_index(batch_op.f("ix_date_events_created_by"))
         batch_op.drop_index(batch_op.f("ix_date_events_circle_id"))
 
@@ -738,11 +761,13 @@ def downgrade() -> None:
     op.drop_table("asked_questions")
     with op.batch_alter_table("stories", schema=None) as batch_op:
         batch_op.drop_index("ix_stories_feed_order")
+        batch_op.drop_index("ix_stories_deleted", sqlite_where=sa.text("deleted_at IS NOT NULL"))
         batch_op.drop_index(batch_op.f("ix_stories_created_by"))
         batch_op.drop_index(batch_op.f("ix_stories_circle_id"))
 
     op.drop_table("stories")
     with op.batch_alter_table("people", schema=None) as batch_op:
+        batch_op.drop_index("ix_people_deleted", sqlite_where=sa.text("deleted_at IS NOT NULL"))
         batch_op.drop_index(batch_op.f("ix_people_created_by"))
         batch_op.drop_index(batch_op.f("ix_people_circle_id"))
 

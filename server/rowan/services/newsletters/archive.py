@@ -27,23 +27,23 @@ def list_newsletters(session: Session, viewer: Viewer) -> list[NewsletterSummary
         .where(Newsletter.circle_id == viewer.circle.id, ~Newsletter.is_empty)
         .order_by(Newsletter.month.desc())
     )
-    story_rows = session.execute(
-        select(Story.id, Story.created_at, Story.title).where(
-            Story.circle_id == viewer.circle.id, IS_CIRCLE_STORY
-        )
-    )
-    stories_by_id = {str(row.id): row for row in story_rows}
+    stories = session.execute(
+        select(Story.id, Story.title)
+        .where(Story.circle_id == viewer.circle.id, IS_CIRCLE_STORY)
+        .order_by(Story.created_at, Story.id)
+    ).all()
+    indexes_by_id = {str(story_id): index for index, (story_id, _) in enumerate(stories)}
 
     summaries = []
     for newsletter, is_quiz_played in newsletter_rows:
-        story_ids = stories_by_id.keys() & newsletter.content["story_ids"]
-        stories = [stories_by_id[story_id] for story_id in story_ids]
-        latest_story = max(stories, key=lambda row: (row.created_at, row.id), default=None)
+        story_ids = indexes_by_id.keys() & newsletter.content["story_ids"]
+        story_indexes = [indexes_by_id[story_id] for story_id in story_ids]
+        latest_story = stories[max(story_indexes)] if story_indexes else None
         summaries.append(
             NewsletterSummary(
                 id=newsletter.id,
                 month=newsletter.month,
-                story_count=len(stories),
+                story_count=len(story_ids),
                 latest_story_title=latest_story.title if latest_story else None,
                 has_unplayed_quiz=bool(newsletter.quiz) and not is_quiz_played,
             )
@@ -53,12 +53,12 @@ def list_newsletters(session: Session, viewer: Viewer) -> list[NewsletterSummary
 
 def get_newsletter(session: Session, viewer: Viewer, newsletter_id: UUID) -> NewsletterRead:
     newsletter = _load_newsletter(session, viewer, newsletter_id)
+    content = load_issue_content(session, newsletter, viewer.today)
+    person_ids = {item.event.person.id for item in content.birthdays if item.event.person}
     return render_issue(
-        load_issue_content(session, newsletter, viewer.today),
+        content,
         viewer.user.locale,
-        get_kinship_labels(
-            session, viewer.circle.id, viewer.membership.me_person_id, viewer.user.locale
-        ),
+        get_kinship_labels(session, viewer, person_ids),
         _load_chosen_options(session, viewer, newsletter_id),
     )
 
