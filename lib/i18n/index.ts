@@ -3,7 +3,7 @@ import { useLocaleStore } from '@/lib/stores/locale';
 
 import { translators } from './translators';
 
-export type { Locale, Translate, TranslationKey } from '@/constants/locales';
+export type { Locale, Translate } from '@/constants/locales';
 export { translators };
 
 export function useTranslation(): { t: Translate; locale: Locale } {
