@@ -21,7 +21,7 @@ function listSteps(family: Family, chain: LabelledPerson[], t: Translate): Chain
     if (person) {
       const description = previous
         ? t(`relations.family.theirs.${previous.gender ?? 'unknown'}`, { label })
-        : t(`relations.family.yours.${person.gender ?? 'unknown'}`, { label });
+        : t(`relations.chain.yours.${person.gender ?? 'unknown'}`, { label });
       steps.push({ person, description: capitalize(description) });
     }
   }

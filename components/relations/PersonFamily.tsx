@@ -25,15 +25,20 @@ import { RelationSheet } from './RelationSheet';
 import { openAddRelative } from './relativeRoles';
 
 /** "Her husband · your grandpa". `label` is what the member is to `person`. */
-function describeMember(person: Person, member: Person, label: string, t: Translate): string {
+function describeMember(person: Person, member: FamilyMember, label: string, t: Translate): string {
   if (person.is_me) {
     return capitalize(label);
   }
-  const ownRole = t(`relations.family.theirs.${person.gender ?? 'unknown'}`, { label });
-  const viewerRole =
-    member.kinship_label &&
-    t(`relations.family.yours.${member.gender ?? 'unknown'}`, { label: member.kinship_label });
-  return capitalize(joinDetails([ownRole, member.is_me ? t('tree.you') : viewerRole]));
+  const ownRole = capitalize(t(`relations.family.theirs.${person.gender ?? 'unknown'}`, { label }));
+  const { is_me: isViewer, kinship_label: viewerLabel } = member.person;
+  if (isViewer) {
+    return joinDetails([ownRole, t('tree.you')]);
+  }
+  // On an aunt's page, "your aunt's husband" adds nothing to "Her husband".
+  if (!viewerLabel || (member.kind === 'partner' && viewerLabel.includes(label))) {
+    return ownRole;
+  }
+  return joinDetails([ownRole, t('relations.family.viewerRole', { label: viewerLabel })]);
 }
 
 function FamilySection({ family, person }: { family: Family; person: Person }): ReactElement {
@@ -68,7 +73,7 @@ function FamilySection({ family, person }: { family: Family; person: Person }): 
             <PersonRow
               key={`${member.kind}:${member.person.id}`}
               person={member.person}
-              subtitle={describeMember(person, member.person, getLabel(member), t)}
+              subtitle={describeMember(person, member, getLabel(member), t)}
               trailing={null}
               onPress={() => router.push(`/person/${member.person.id}`)}
               action={

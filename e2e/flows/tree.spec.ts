@@ -97,6 +97,23 @@ test('dragging from a card pans the tree, and recentring brings it back', async 
   await expect(page).toHaveURL(/\/tree$/);
 });
 
+test('pinching zooms the tree', async ({ page, context, smiths }) => {
+  await smiths.addRelative(smiths.annaId, 'child', { first_name: 'Ben' });
+  await smiths.open('/tree');
+  const card = getButton(page, 'Anna, you');
+  await expect(card).toBeVisible();
+  const session = await context.newCDPSession(page);
+
+  for (let spread = 60; spread <= 160; spread += 10) {
+    const touchPoints = [195 - spread, 195 + spread].map((x, id) => ({ id, x, y: 420 }));
+    const type = spread === 60 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(async () => (await card.boundingBox())?.width).toBeGreaterThan(150);
+});
+
 test('a person is opened from the tree and shown in it again', async ({ page, smiths }) => {
   await smiths.addRelative(smiths.annaId, 'child', { first_name: 'Ben', gender: 'male' });
   await smiths.open('/tree');

@@ -62,7 +62,7 @@ test('a tree of nine', async ({ page, t, appLocale, createUser, openApp, capture
 
 for (const [personCount, viewerIndex] of [
   [40, 9],
-  [300, 40],
+  [300, 26],
 ]) {
   test(`a tree of ${personCount}`, async ({ page, t, appLocale, createUser, openApp, capture }) => {
     const user = await createUser();

@@ -1,7 +1,7 @@
 import { assignRows } from './assignRows';
 import { buildBlocks } from './buildBlocks';
 import { getRequired } from './collections';
-import { CARD_HEIGHT, CARD_WIDTH, HORIZONTAL_PADDING, VERTICAL_PADDING } from './dimensions';
+import { BOTTOM_PADDING, CARD_HEIGHT, CARD_WIDTH, HORIZONTAL_PADDING } from './dimensions';
 import type { FamilyIndex } from './FamilyIndex';
 import { getNodeCentreX, getRowTop } from './geometry';
 import { groupPartners } from './groupPartners';
@@ -36,6 +36,6 @@ export function computeTreeLayout(
     edges: routeEdges(index, graph),
     collapsedBranches: findCollapsedBranches(index, visibleIds),
     width: Math.max(...cards.map(({ x }) => x)) + CARD_WIDTH + HORIZONTAL_PADDING,
-    height: Math.max(...cards.map(({ y }) => y)) + CARD_HEIGHT + VERTICAL_PADDING,
+    height: Math.max(...cards.map(({ y }) => y)) + CARD_HEIGHT + BOTTOM_PADDING,
   };
 }

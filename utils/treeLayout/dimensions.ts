@@ -9,5 +9,7 @@ export const ROW_GAP = 60;
 export const ROW_PITCH = CARD_HEIGHT + ROW_GAP;
 
 export const HORIZONTAL_PADDING = 16;
-/** Holds the "+N" buttons of the top and bottom rows. */
-export const VERTICAL_PADDING = 52;
+/** Holds the "+N" buttons of the top row. */
+export const TOP_PADDING = 52;
+/** Keeps the bottom row clear of the toolbars. */
+export const BOTTOM_PADDING = 80;

@@ -1,5 +1,5 @@
 import { computeMidpoint } from './collections';
-import { CARD_WIDTH, PARTNER_GAP, ROW_PITCH, VERTICAL_PADDING, WAYPOINT_WIDTH } from './dimensions';
+import { CARD_WIDTH, PARTNER_GAP, ROW_PITCH, TOP_PADDING, WAYPOINT_WIDTH } from './dimensions';
 import type { Block, Family, LayoutNode } from './types';
 
 export function getNodeIndex(node: LayoutNode): number {
@@ -19,7 +19,7 @@ export function getNodeCentreX(node: LayoutNode): number {
 }
 
 export function getRowTop({ row }: Block): number {
-  return VERTICAL_PADDING + row * ROW_PITCH;
+  return TOP_PADDING + row * ROW_PITCH;
 }
 
 export function areAdjacent(nodes: LayoutNode[]): boolean {

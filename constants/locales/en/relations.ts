@@ -52,10 +52,13 @@ export const relations = {
     kinds: { parent: 'parent', partner: 'partner', sibling: 'sibling', child: 'child' },
     // Keyed by the gender of the person whose relative it is.
     theirs: { female: 'her %{label}', male: 'his %{label}', unknown: 'their %{label}' },
+    viewerRole: 'your %{label}',
+  },
+  chain: {
+    title: "How you're related",
     // Keyed by the gender of the relative.
     yours: { female: 'your %{label}', male: 'your %{label}', unknown: 'your %{label}' },
   },
-  chain: { title: "How you're related" },
   edit: {
     open: 'Change the link to %{name}',
     areTwins: 'They are twins',

@@ -23,7 +23,7 @@ export const relations: RussianCatalog<typeof english> = {
     title: 'Родственник',
     role: 'Кого добавим?',
     source: 'Кто это?',
-    sources: { new: 'Новый человек', existing: 'Уже есть в круге' },
+    sources: { new: 'Новый человек', existing: 'Из круга' },
     person: 'Кто именно?',
     personRequired: 'Выберите человека.',
     parentQualifier: 'Какое это родство?',
@@ -53,9 +53,13 @@ export const relations: RussianCatalog<typeof english> = {
     addAnniversary: 'Добавить годовщину свадьбы',
     kinds: { parent: 'родитель', partner: 'партнёр', sibling: 'брат или сестра', child: 'ребёнок' },
     theirs: { female: 'её %{label}', male: 'его %{label}', unknown: '%{label}' },
+    // «Ваш» cannot precede a compound label such as «муж тёти».
+    viewerRole: 'вам — %{label}',
+  },
+  chain: {
+    title: 'Как вы связаны',
     yours: { female: 'ваша %{label}', male: 'ваш %{label}', unknown: 'ваш %{label}' },
   },
-  chain: { title: 'Как вы связаны' },
   edit: {
     open: 'Изменить связь: %{name}',
     areTwins: 'Они близнецы',

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api_user import get_field_errors
+from tests.support.dates import create_event
 from tests.support.family import create_family
 
 
@@ -161,6 +162,17 @@ def test_contributor_deletes_own_relation(family, contributor):
     contributor.delete(get_relation_path(family, relation))
 
     assert family.get_links() == set()
+
+
+def test_deleting_a_relation_moves_its_anniversary_to_recently_deleted(family, owner):
+    family.add_people("Mark")
+    relation = family.link("Anna", "Mark", "partner")
+    event = create_event(owner, family.circle_path, kind="anniversary", relation_id=relation["id"])
+
+    owner.delete(get_relation_path(family, relation))
+
+    assert owner.get_json(f"{family.circle_path}/dates") == []
+    assert owner.post(f"{family.circle_path}/dates/{event['id']}/restore").is_success
 
 
 def test_restore_skips_and_reports_a_relation_that_now_breaks_a_rule(family, owner):
