@@ -49,7 +49,10 @@ function FamilySection({ family, person }: { family: Family; person: Person }): 
   const members = listFamilyMembers(family, person.id);
   const editedMember = members.find((member) => member.person.id === editedId);
 
-  function getLabel({ person: { id }, kind }: FamilyMember): string {
+  function getLabel({ person: { id, kinship_label }, kind }: FamilyMember): string {
+    if (person.is_me && kinship_label) {
+      return kinship_label;
+    }
     const relative = kinship?.close_relatives.find(({ person_id }) => person_id === id);
     // Offline, the server's label exists only for people who were opened before.
     return relative?.label ?? t(`relations.family.kinds.${kind}`);

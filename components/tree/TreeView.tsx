@@ -1,6 +1,6 @@
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CircleHeader } from '@/components/circles/CircleHeader';
@@ -18,6 +18,7 @@ import { PersonActionsSheet } from './PersonActionsSheet';
 import { TreeCanvas } from './TreeCanvas';
 import { TreeControls } from './TreeControls';
 import { TreeList } from './TreeList';
+import { UnlinkedPeople } from './UnlinkedPeople';
 import { useTreeLayout } from './useTreeLayout';
 
 type TreeViewProps = { family: Family; focus: Person };
@@ -31,11 +32,6 @@ export function TreeView({ family, focus }: TreeViewProps): ReactElement {
   const menuSheet = useSheet();
   const searchSheet = useSheet();
   const { index, people, peopleById } = family;
-
-  const unlinkedPeople = useMemo(() => {
-    const connectedIds = index.findConnectedIds(focus.id);
-    return isFamilyCircle ? people.filter(({ id }) => !connectedIds.has(id)) : [];
-  }, [index, people, focus.id, isFamilyCircle]);
 
   const openCard = useCallback(
     (personId: string) => {
@@ -86,20 +82,20 @@ export function TreeView({ family, focus }: TreeViewProps): ReactElement {
       isScrollable={false}
       header={<CircleHeader title={t('tree.title')} subtitle={subtitle} action={headerActions} />}
     >
+      {isFamilyCircle && <UnlinkedPeople family={family} focusId={focus.id} onSelect={openMenu} />}
       <View className="flex-1">
         {isList ? (
           <TreeList {...content} />
         ) : (
           <TreeCanvas {...content} focusId={focus.id} target={target} onExpand={expandBranch} />
         )}
-        <TreeControls
-          isList={isList}
-          hasViewControls={layout.cards.length > 1 || !focus.is_me}
-          unlinkedPeople={unlinkedPeople}
-          onToggleList={() => setIsList(!isList)}
-          onRecentre={() => centreOn(undefined)}
-          onSelectUnlinked={openMenu}
-        />
+        {(layout.cards.length > 1 || !focus.is_me || isList) && (
+          <TreeControls
+            isList={isList}
+            onToggleList={() => setIsList(!isList)}
+            onRecentre={() => centreOn(undefined)}
+          />
+        )}
       </View>
       {isFamilyCircle && layout.cards.length === 1 && <FirstRelativePrompt personId={focus.id} />}
       <PeopleSheet
