@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from rowan.domain.date_value import DateValue
 from rowan.domain.imports.contacts import Contact
@@ -14,6 +14,9 @@ from rowan.schemas.people import PersonRead
 
 
 class ImportErrorResponse(ErrorResponse):
+    # A failed request validation has the same status and no value, so it is not required.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     value: str | None = Field(
         default=None, description="The encoding, row number or date that `code` refers to."
     )
