@@ -16,3 +16,7 @@ it('sorts accented and lowercase names with their base letter', () => {
 it('sorts a person without a name last', () => {
   expect(sortNames(['', 'Zoe'], 'en')).toEqual(['Zoe', '?']);
 });
+
+it('sorts a name in brackets by its first letter', () => {
+  expect(sortNames(['(Sophia)', 'Anna'], 'en')).toEqual(['Anna', '(Sophia)']);
+});

@@ -10,6 +10,9 @@ export type PersonNames = {
 /** Stands for the name of an imported person who has none. It needs no translation. */
 const UNKNOWN_NAME = '?';
 
+/** Imported trees put uncertain names in brackets and nicknames in quotes. */
+const LEADING_PUNCTUATION = /^[(["'«“]+/;
+
 function joinNames(names: (string | null | undefined)[]): string {
   return names.filter(Boolean).join(' ') || UNKNOWN_NAME;
 }
@@ -42,7 +45,10 @@ export function sortPeople<Person extends PersonNames>(
   locale: Locale,
 ): Person[] {
   const { compare } = new Intl.Collator(locale);
-  const entries = people.map((person) => ({ person, name: getPersonName(person) }));
+  const entries = people.map((person) => ({
+    person,
+    name: getPersonName(person).replace(LEADING_PUNCTUATION, ''),
+  }));
   const named = entries.filter(({ name }) => name !== UNKNOWN_NAME);
   const nameless = entries.filter(({ name }) => name === UNKNOWN_NAME);
   named.sort((first, second) => compare(first.name, second.name));

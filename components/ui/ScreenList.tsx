@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ListCell } from './ListCell';
 import { SCREEN_GUTTER } from './ScreenFrame';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
@@ -15,6 +16,7 @@ export function ScreenList<Item>({ onRefresh, ...props }: ScreenListProps<Item>)
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,0 +1,25 @@
+import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+type ListCellProps = ViewProps & { ref?: Ref<View> };
+
+/**
+ * FlashList throws "index out of bounds" when a layout event arrives after a search has removed or
+ * moved its row. This cell sends the event to the current handler, or drops it once unmounted.
+ */
+export function ListCell({ ref, style, onLayout, children }: ListCellProps): ReactElement {
+  const currentOnLayout = useRef(onLayout);
+
+  useLayoutEffect(() => {
+    currentOnLayout.current = onLayout;
+    return () => {
+      currentOnLayout.current = undefined;
+    };
+  }, [onLayout]);
+
+  return (
+    <View ref={ref} style={style} onLayout={(event) => currentOnLayout.current?.(event)}>
+      {children}
+    </View>
+  );
+}
