@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { createSearchIndex, searchItems } from '@/utils/search';
 
@@ -9,6 +9,7 @@ export function useSearch<Item>(
   query: string,
 ): Item[] {
   const index = useMemo(() => createSearchIndex(items, getText), [items, getText]);
-  const deferredQuery = useDeferredValue(query);
-  return useMemo(() => searchItems(index, deferredQuery), [index, deferredQuery]);
+  // Not deferred: FlashList drops its layouts while rendering, so it throws on a layout event that
+  // arrives during an interruptible render.
+  return useMemo(() => searchItems(index, query), [index, query]);
 }
