@@ -14,7 +14,13 @@ const people = [
 ];
 
 function renderPeople(api: FakeRoutes = {}) {
-  const birthday = { event_id: 'event', date: '2027-01-19', kind: 'birthday', person_id: 'leo' };
+  const birthday = {
+    event_id: 'event',
+    date: '2027-01-19',
+    kind: 'birthday',
+    label: 'Leo turns 7',
+    person_id: 'leo',
+  };
   return renderScreen(<PeopleScreen />, {
     api: { [LIST]: people, 'GET /circles/:circleId/occurrences': [birthday], ...api },
   });
