@@ -9,6 +9,7 @@ from typing import NamedTuple
 import holidays
 
 from rowan.domain.enums import Locale
+from rowan.domain.russian_region_names import RUSSIAN_REGION_NAMES
 
 HOLIDAYS_PACKAGE_VERSION = version("holidays")
 HOLIDAY_YEARS = range(1900, 2101)
@@ -21,10 +22,15 @@ class PublicHoliday(NamedTuple):
 
 @dataclass(frozen=True)
 class HolidayCountry:
+    code: str
     # Region names by code. They are in the country's own language or in English.
     regions: dict[str, str]
     languages: tuple[str, ...]
     default_language: str | None
+
+    def get_region_names(self, locale: Locale) -> dict[str, str]:
+        translations = RUSSIAN_REGION_NAMES.get(self.code, {}) if locale is Locale.RU else {}
+        return {code: translations.get(code, name) for code, name in self.regions.items()}
 
     def select_language(self, locale: Locale) -> str:
         """An unsupported language would follow the process locale, so the fallback is explicit."""
@@ -43,6 +49,7 @@ def find_holiday_country(country_code: str) -> HolidayCountry | None:
         return None
     aliases_by_region = calendar.get_subdivision_aliases()
     return HolidayCountry(
+        code=country_code,
         regions={
             code: _select_region_name(code, aliases_by_region.get(code, []))
             for code in calendar.subdivisions

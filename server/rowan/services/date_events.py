@@ -19,6 +19,7 @@ from rowan.schemas.people import PersonUpdate
 from rowan.schemas.rules import RuleFields
 from rowan.services.birthdays import build_fixed_rule, build_person_event
 from rowan.services.people import update_person
+from rowan.services.person_event_deletion import has_deleted_link
 from rowan.services.records import (
     build_record_values,
     find_replayed_record,
@@ -95,9 +96,9 @@ def delete_date_event(session: Session, viewer: Viewer, event_id: UUID) -> None:
 def restore_date_event(session: Session, viewer: Viewer, event_id: UUID) -> None:
     event = get_deleted_record(session, viewer, DateEvent, event_id)
     require_edit_permission(viewer, event)
-    if event.person_id is not None and session.get(Person, event.person_id) is None:
+    if event.is_deleted_with_person or has_deleted_link(session, event):
         raise ConflictError(
-            "date_person_deleted", f"Restore person_id={event.person_id} before this date."
+            "date_person_deleted", f"Restore the people of event_id={event.id} first."
         )
     event.deleted_at = None
     event.updated_at = viewer.now
@@ -110,6 +111,9 @@ def set_date_mute(session: Session, viewer: Viewer, event_id: UUID, *, is_muted:
     )
     if is_muted:
         session.add(DateMute(event_id=event.id, user_id=viewer.user.id))
+    else:
+        # Today's run may already have skipped this event.
+        viewer.user.has_reminder_changes = True
 
 
 def _get_editable_event(session: Session, viewer: Viewer, event_id: UUID) -> DateEvent:

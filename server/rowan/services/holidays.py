@@ -34,7 +34,7 @@ def get_holidays(database: Database, session: Session, viewer: Viewer, year: int
     circle = viewer.circle
     locale = viewer.user.locale
     country = _find_circle_country(circle)
-    region_names = country.regions if country else {}
+    region_names = country.get_region_names(locale) if country else {}
     regions = [RegionRead(code=code, name=name) for code, name in region_names.items()]
     items = load_public_holidays(database, session, viewer, date(year, 1, 1), date(year, 12, 31))
     return HolidaysRead(

@@ -57,7 +57,7 @@ _COUPLES_STATEMENT = (
     .join(Relation, Relation.id == DateEvent.relation_id)
     .join(_first_partner, _first_partner.id == Relation.from_person)
     .join(_second_partner, _second_partner.id == Relation.to_person)
-    # Deleting a former partner must not bring the anniversary back.
+    # An anniversary is deleted with either partner, so the row rules would only add cost.
     .execution_options(include_deleted=True)
 )
 

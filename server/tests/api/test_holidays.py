@@ -49,6 +49,19 @@ def test_regions_are_listed_by_name(owner, circle_path):
     assert regions[0] == {"code": "ENG", "name": "England"}
 
 
+def test_regions_are_named_in_russian(owner, circle_path):
+    owner.patch("/me", json={"locale": "ru"}).raise_for_status()
+
+    regions = owner.get_json(f"{circle_path}/holidays")["regions"]
+
+    assert [region["name"] for region in regions] == [
+        "Англия",
+        "Северная Ирландия",
+        "Уэльс",
+        "Шотландия",
+    ]
+
+
 def test_new_country_clears_the_region(owner, circle_path):
     update_settings(owner, circle_path, region="ENG").raise_for_status()
 
