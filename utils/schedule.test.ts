@@ -1,8 +1,15 @@
 import { translators } from '@/lib/i18n/translators';
 
-import { createScheduleSchema, formatSchedule, toScheduleDraft } from './schedule';
+import {
+  changeEndTime,
+  changeStartTime,
+  createScheduleSchema,
+  formatSchedule,
+  toScheduleDraft,
+} from './schedule';
 
 const schema = createScheduleSchema(translators.en);
+const AFTERNOON = { startTime: '13:00', endTime: '16:00', endDayOffset: 0 };
 
 it.each([1, 180, 1440, 10080])('keeps a duration of %i minutes through the form', (duration) => {
   const draft = toScheduleDraft({ start_time: '22:30:00', duration_min: duration });
@@ -21,4 +28,28 @@ it('says when an event ends after midnight', () => {
   expect(formatSchedule({ start_time: '22:00:00', duration_min: 240 }, translators.en)).toBe(
     '22:00–02:00, ends the next day',
   );
+});
+
+it('keeps the duration when the start moves', () => {
+  expect(changeStartTime(AFTERNOON, '22:30')).toEqual({
+    startTime: '22:30',
+    endTime: '01:30',
+    endDayOffset: 1,
+  });
+});
+
+it('ends on the next day when the end time is before the start time', () => {
+  expect(changeEndTime(AFTERNOON, '04:00').endDayOffset).toBe(1);
+});
+
+it('returns to the same day when such an end time is corrected', () => {
+  const overnight = changeEndTime(AFTERNOON, '04:00');
+
+  expect(changeEndTime(overnight, '16:00')).toEqual(AFTERNOON);
+});
+
+it('keeps an end day that the user chose', () => {
+  const weekend = { ...AFTERNOON, endDayOffset: 1 };
+
+  expect(changeEndTime(weekend, '18:00').endDayOffset).toBe(1);
 });

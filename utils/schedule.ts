@@ -50,6 +50,27 @@ function isDurationValid({ duration_min: duration }: Schedule): boolean {
   return duration === null || (duration >= 1 && duration <= MAX_DURATION_DAYS * MINUTES_PER_DAY);
 }
 
+/** Moves the end with the start, so that the duration stays. */
+export function changeStartTime(draft: ScheduleDraft, startTime: string): ScheduleDraft {
+  const schedule = parseScheduleDraft(draft);
+  return isDurationValid(schedule)
+    ? toScheduleDraft({ ...schedule, start_time: startTime })
+    : { ...draft, startTime };
+}
+
+function getEarliestEndDayOffset({ startTime, endTime }: ScheduleDraft): number {
+  return startTime && endTime && endTime < startTime ? 1 : 0;
+}
+
+/** The end day follows `endTime` across midnight, unless the user chose a later day. */
+export function changeEndTime(draft: ScheduleDraft, endTime: string): ScheduleDraft {
+  const changedDraft = { ...draft, endTime };
+  if (draft.endDayOffset > getEarliestEndDayOffset(draft)) {
+    return changedDraft;
+  }
+  return { ...changedDraft, endDayOffset: getEarliestEndDayOffset(changedDraft) };
+}
+
 export function createScheduleSchema(t: Translate): z.ZodType<Schedule, ScheduleDraft> {
   return draftSchema
     .transform(parseScheduleDraft)

@@ -33,7 +33,7 @@ export function NextDatesCard({
               aria-label={formatCalendarDate(date, 'D MMMM YYYY', locale)}
             >
               <Text variant="name">{formatCalendarDate(date, monthTemplate, locale)}</Text>
-              <Text variant="secondary">{formatCalendarDate(date, 'ddd, YYYY', locale)}</Text>
+              <Text variant="secondary">{formatCalendarDate(date, 'YYYY · ddd', locale)}</Text>
             </View>
           ))}
         </View>

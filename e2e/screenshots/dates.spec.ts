@@ -107,6 +107,48 @@ test('no dates, an error and a missing date', async ({ page, t, createUser, open
   await capture('dates-error');
 });
 
+test('loading screens', async ({ page, demo, openApp, capture }) => {
+  await page.route(/\/api\/circles\/.+\/(occurrences|dates|holidays)/, () => undefined);
+  const paths = { dates: '/dates', date: `/date/${demo.circleId}`, holidays: '/holidays' };
+
+  for (const [name, path] of Object.entries(paths)) {
+    await openApp({ ...demo, path });
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture(`${name}-loading`);
+  }
+});
+
+test('dates and the editor offline', async ({ page, context, t, demo, openApp, capture }) => {
+  await openApp({ ...demo, path: '/dates' });
+  await expect(page.getByText(t('dates.list.comingUp'))).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByRole('status').getByText(t('ui.offlineBanner'))).toBeVisible();
+  await capture('dates-offline');
+
+  await page.getByRole('button', { name: t('dates.add') }).click();
+  await selectOption(page, t('dates.editor.when'), t('dates.ruleTypes.easter_offset'));
+  await expect(page.getByText(t('dates.preview.failed'))).toBeVisible();
+  await capture('date-new-offline', { height: 1000 });
+});
+
+test('holidays of a region, for a contributor', async ({
+  page,
+  t,
+  createUser,
+  openApp,
+  capture,
+}) => {
+  const owner = await createUser({ country: 'DE' });
+  const contributor = await createUser();
+  const circleId = await createCircle(owner, 'Smiths');
+  await joinCircle(owner, circleId, contributor);
+  await owner.api.patch(`/circles/${circleId}/holidays`, { holidays_on: true, region: 'MV' });
+
+  await openApp({ user: contributor, circleId, path: '/holidays' });
+  await expect(page.getByText(t('holidays.errors.holidays_editor_only'))).toBeVisible();
+  await capture('holidays-not-allowed');
+});
+
 test('holidays', async ({ page, t, demo, createUser, openApp, capture }) => {
   await openApp({ ...demo, path: '/holidays' });
   await expect(page.getByText(t('holidays.show'))).toBeVisible();

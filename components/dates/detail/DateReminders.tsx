@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NoChannelBanner } from '@/components/settings/NoChannelBanner';
 import { ListCard, ListRow, Section, SwitchRow } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useSetDateMute, type DateEvent } from '@/lib/queries/dates';
@@ -36,6 +37,7 @@ export function DateReminders({ event }: { event: DateEvent }): ReactElement {
           />
         )}
       </ListCard>
+      {hasReminders && !isOwnBirthday && !event.is_muted && <NoChannelBanner />}
     </Section>
   );
 }

@@ -40,7 +40,15 @@ export function CoupleField({ form }: { form: EventFormState }): ReactElement | 
     if (selectedName && !form.getValues('title')) {
       form.setValue('title', selectedName, { shouldValidate: form.formState.isSubmitted });
     }
-  }, [form, selectedName]);
+  }, [form, selectedName, field.value]);
+
+  function changeCouple(relationId: string): void {
+    // A title that came from the previous couple gives way to the next one's.
+    if (form.getValues('title') === selectedName && relationId !== field.value) {
+      form.setValue('title', '');
+    }
+    field.onChange(relationId || null);
+  }
 
   if (couples.length === 0) {
     return null;
@@ -56,7 +64,7 @@ export function CoupleField({ form }: { form: EventFormState }): ReactElement | 
       ]}
       isSearchable={couples.length > MAX_COUPLES_WITHOUT_SEARCH}
       value={field.value ?? NO_COUPLE}
-      onChange={(relationId) => field.onChange(relationId || null)}
+      onChange={changeCouple}
     />
   );
 }

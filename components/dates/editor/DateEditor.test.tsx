@@ -121,6 +121,22 @@ describe('an event', () => {
     });
   });
 
+  it('renames a wedding anniversary when another couple is chosen', async () => {
+    const marriage = { from_person: 'rose', type: 'partner', qualifier: 'married' };
+    renderEditor(<NewDateScreen kind="anniversary" relationId="first" />, {
+      [PEOPLE_ROUTE]: [rose, george, createTestPerson({ id: 'tom', first_name: 'Tom' })],
+      'GET /circles/:circleId/relations': [
+        { ...marriage, id: 'first', to_person: 'george' },
+        { ...marriage, id: 'second', to_person: 'tom' },
+      ],
+    });
+    await screen.findByDisplayValue('Rose & George');
+
+    await selectOption(/wedding day/, /^Rose & Tom/);
+
+    expect(await screen.findByDisplayValue('Rose & Tom')).toBeOnTheScreen();
+  });
+
   it('repeats yearly by default once its kind is an anniversary', async () => {
     renderEditor(<NewDateScreen />);
 

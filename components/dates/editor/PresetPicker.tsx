@@ -8,6 +8,9 @@ import { formatCalendarDate } from '@/utils/calendarDate';
 
 import { createRuleTypeOption } from './ruleTypeOptions';
 
+const FAMILY_PRESET_KEYS = ['mothers_day', 'fathers_day'];
+const FAMILY_APPEARANCE = { icon: 'heart-outline', tint: 'anniversary' } as const;
+
 type PresetPickerProps = { onSelect: (preset: DatePresetRead) => void };
 
 export function PresetPicker({ onSelect }: PresetPickerProps): ReactElement {
@@ -16,7 +19,7 @@ export function PresetPicker({ onSelect }: PresetPickerProps): ReactElement {
   const query = useDatePresets();
 
   function renderPreset(preset: DatePresetRead): ReactElement {
-    const { icon, tint } = createRuleTypeOption(preset.rule_type, t);
+    const { icon, tint } = FAMILY_PRESET_KEYS.includes(preset.key) ? FAMILY_APPEARANCE : createRuleTypeOption(preset.rule_type, t);
     return (
       <ListRow
         key={preset.key}

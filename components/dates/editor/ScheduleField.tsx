@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Button, Field, SelectField } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import {
+  changeEndTime,
+  changeStartTime,
   formatEndDay,
   MAX_DURATION_DAYS,
   toScheduleDraft,
@@ -26,11 +28,6 @@ export function ScheduleField({ value, onChange, hint, error }: ScheduleFieldPro
   const { t } = useTranslation();
   const { startTime, endTime, endDayOffset } = value;
 
-  function changeEndTime(time: string): void {
-    const endsAfterMidnight = startTime !== null && time < startTime && endDayOffset === 0;
-    onChange({ ...value, endTime: time, endDayOffset: endsAfterMidnight ? 1 : endDayOffset });
-  }
-
   return (
     <Field label={t('dates.editor.time')} hint={startTime ? hint : undefined} error={error}>
       <View className="flex-row gap-2">
@@ -42,7 +39,7 @@ export function ScheduleField({ value, onChange, hint, error }: ScheduleFieldPro
           placeholder={t('dates.editor.allDay')}
           initialValue={INITIAL_START_TIME}
           value={startTime}
-          onChange={(time) => onChange({ ...value, startTime: time })}
+          onChange={(time) => onChange(changeStartTime(value, time))}
         />
         {startTime !== null && (
           <DateTimeField
@@ -53,7 +50,7 @@ export function ScheduleField({ value, onChange, hint, error }: ScheduleFieldPro
             placeholder={t('dates.editor.endTimePlaceholder')}
             initialValue={startTime}
             value={endTime}
-            onChange={changeEndTime}
+            onChange={(time) => onChange(changeEndTime(value, time))}
           />
         )}
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Pill, TextField } from '@/components/ui';
@@ -12,13 +12,15 @@ export function StartYearField({ form: { control } }: { form: EventFormState }):
   const { t } = useTranslation();
   const year = useController({ control, name: 'base_year' });
   const { field: isApproximate } = useController({ control, name: 'isYearApproximate' });
+  const countsYears = useWatch({ control, name: 'kind' }) === 'anniversary';
+  const hint = t(countsYears ? 'dates.editor.startYearHint' : 'dates.editor.optional');
 
   return (
     <View className="gap-2">
       <TextField
         label={t('dates.editor.startYear')}
         placeholder={t('ui.dateValue.year')}
-        hint={year.field.value ? undefined : t('dates.editor.startYearHint')}
+        hint={year.field.value ? undefined : hint}
         error={year.fieldState.error?.message}
         inputMode="numeric"
         maxLength={4}

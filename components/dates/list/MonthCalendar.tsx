@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { Card, IconButton, Text } from '@/components/ui';
@@ -8,6 +8,7 @@ import { useTranslation } from '@/lib/i18n';
 import type { Occurrence } from '@/lib/queries/occurrences';
 import { useToday } from '@/lib/useToday';
 import { formatCalendarDate, type CalendarDate } from '@/utils/calendarDate';
+import { mergeClassNames } from '@/utils/classNames';
 import { getFirstDayOfMonth } from '@/utils/dateRange';
 import { formatWeekday, WEEKDAYS } from '@/utils/rule';
 import { capitalize } from '@/utils/text';
@@ -17,6 +18,8 @@ import { groupOccurrences } from './dateListItems';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const CALENDAR_STYLE = { paddingLeft: 0, paddingRight: 0 };
+/** Seven 44 pt columns, with the card's padding and border and the screen's gutters. */
+const MIN_WIDTH_WITH_GUTTERS = 358;
 
 /** Returns the device's first day of the week, where 0 is Sunday. */
 function getFirstDayOfWeek(): number {
@@ -54,6 +57,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const { selectedDate, onSelect, occurrences } = props;
   const { t, locale } = useTranslation();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_WITH_GUTTERS;
   const firstDay = getFirstDayOfWeek();
   const month = getFirstDayOfMonth(selectedDate);
   const monthName = capitalize(formatCalendarDate(month, 'MMMM YYYY', locale));
@@ -65,7 +69,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactElement {
   }
 
   return (
-    <Card className="px-1 pb-2 pt-1">
+    <Card className={mergeClassNames('px-1 pb-2 pt-1', isNarrow && '-mx-[15px] px-0')}>
       <View className="flex-row items-center">
         <IconButton
           variant="plain"

@@ -90,6 +90,7 @@ export const dates = {
     removeTime: 'Make it all day',
     timeZone: 'Time in %{city}',
     startYear: 'Since what year?',
+    optional: 'Optional.',
     startYearHint: 'Optional. With it, Rowan counts the years.',
     couple: 'Is it a couple’s wedding day?',
     coupleHint: 'A couple’s reminders stop if the marriage ends.',
