@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { EmptyState, ErrorState, Screen, SkeletonList } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useCircles } from '@/lib/queries/circles';
+import { useAccess, useStartRoute } from '@/lib/session/useAccess';
 import { useOpenCircle } from '@/lib/session/useOpenCircle';
 
 /** The router would hand anything else, such as a web address, to another app. */
@@ -11,8 +12,22 @@ const APP_PATH_PATTERN = /^(\/[\w-]+)+$/;
 
 type OpenLinkScreenProps = { circleId?: string; path?: string };
 
-/** Activates the circle that an e-mail or a notification refers to, and opens `path` in it. */
-export function OpenLinkScreen({ circleId, path = '/' }: OpenLinkScreenProps): ReactElement {
+/** Sign-in opens over this screen, so that the link resumes when sign-in closes. */
+function SignInPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const startRoute = useStartRoute();
+  return (
+    <Screen>
+      <EmptyState
+        title={t('reminders.signedOut.title')}
+        message={t('reminders.signedOut.message')}
+        action={{ label: t('reminders.signedOut.action'), onPress: () => router.push(startRoute) }}
+      />
+    </Screen>
+  );
+}
+
+function CircleLink({ circleId, path = '/' }: OpenLinkScreenProps): ReactElement {
   const { t } = useTranslation();
   const circles = useCircles();
   const openCircle = useOpenCircle();
@@ -50,4 +65,10 @@ export function OpenLinkScreen({ circleId, path = '/' }: OpenLinkScreenProps): R
   }
 
   return <Screen>{renderContent()}</Screen>;
+}
+
+/** Activates the circle that an e-mail or a notification refers to, and opens `path` in it. */
+export function OpenLinkScreen(props: OpenLinkScreenProps): ReactElement {
+  const access = useAccess();
+  return access === 'account' || access === 'circle' ? <CircleLink {...props} /> : <SignInPrompt />;
 }

@@ -72,6 +72,7 @@ function stopTogether(children: ChildProcess[]): void {
 async function startDevelopment(): Promise<void> {
   const apiPort = await requireFreePort('ROWAN_DEV_API_PORT', 8000);
   const inboxPort = await requireFreePort('ROWAN_DEV_INBOX_PORT', 8025);
+  const telegramPort = await requireFreePort('ROWAN_DEV_TELEGRAM_PORT', 8026);
   const expoPort = await requireFreePort('ROWAN_DEV_EXPO_PORT', 8081);
   installServerPackages();
   const host = getNetworkAddress();
@@ -85,6 +86,7 @@ async function startDevelopment(): Promise<void> {
       '--host=0.0.0.0',
       `--port=${apiPort}`,
       `--inbox-port=${inboxPort}`,
+      `--telegram-port=${telegramPort}`,
       `--public-url=${apiUrl}`,
     ],
     { cwd: REPOSITORY_ROOT, stdio: ['ignore', 'inherit', 'inherit'] },
@@ -96,6 +98,7 @@ Rowan
   Phone            scan the QR code with Expo Go (exp://${host}:${expoPort})
   API              ${apiUrl}
   Inbox            http://127.0.0.1:${inboxPort}
+  Fake Telegram    http://127.0.0.1:${telegramPort}
   Demo logins      anna@example.com (English), olga@example.com (Russian)
 Sign-in codes appear here and in the inbox. Ctrl-C stops everything.
 `);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createCircle, expect, test, type TestUser } from '../support';
+import { createCircle, expect, signInWithCode, test, type TestUser } from '../support';
 
 const NOW = '2027-01-11T12:00:00Z';
 
@@ -89,6 +89,21 @@ test('the button in a reminder e-mail opens the date', async ({
   await openApp({ user, path: deepLink?.replace('rowan://', '/') });
 
   await expect(page).toHaveURL(/\/date\//);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('an e-mail link resumes after sign-in', async ({ page, server, createUser }) => {
+  const user = await createUser();
+  const circleId = await createCircle(user);
+  // Past the delay between two sign-in codes.
+  await server.setClock('2027-01-11T12:05:00Z');
+  await page.goto(`/open?circleId=${circleId}&path=/dates`);
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signInWithCode(page, server, user.email);
+
+  await expect(page.getByRole('heading', { name: 'Dates', exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

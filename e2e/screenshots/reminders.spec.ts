@@ -35,6 +35,12 @@ test('a link to a circle of others', async ({ page, t, createUser, openApp, capt
   await capture('open-link-not-found');
 });
 
+test('a link while signed out', async ({ page, t, capture }) => {
+  await page.goto('/open?circleId=unknown&path=/dates');
+  await expect(page.getByText(t('reminders.signedOut.title'))).toBeVisible();
+  await capture('open-link-signed-out');
+});
+
 test('the reminder e-mail', async ({ page, server, appLocale, createUser, capture }) => {
   const names = NAMES[appLocale];
   await server.setClock('2027-01-11T12:00:00Z');

@@ -15,13 +15,17 @@ export function occurrencesKey(circleId: string): QueryKey {
   return ['circles', circleId, 'occurrences'];
 }
 
+/** A no-break space keeps «90 лет» on one line. */
+export function formatOccurrenceLabel({ label }: Occurrence): string {
+  return label.replace(/(\d) /g, '$1\u00a0');
+}
+
 async function fetchOccurrences(circleId: string, range: DateRange): Promise<Occurrence[]> {
   const { data } = await listOccurrences({
     path: { circle_id: circleId },
     query: { from_date: range.fromDate, to_date: range.toDate },
   });
-  // A no-break space keeps «90 лет» on one line.
-  return data.map((item) => ({ ...item, label: item.label.replace(/(\d) /g, '$1\u00a0') }));
+  return data.map((item) => ({ ...item, label: formatOccurrenceLabel(item) }));
 }
 
 /**

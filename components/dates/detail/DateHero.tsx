@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge, IconCircle, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { DateEvent } from '@/lib/queries/dates';
+import { formatOccurrenceLabel } from '@/lib/queries/occurrences';
 import { useToday } from '@/lib/useToday';
 import { formatRelativeDay, formatWeekdayAndDate, getDaysBetween } from '@/utils/calendarDate';
 import { joinDetails } from '@/utils/text';
@@ -18,7 +19,7 @@ export function DateHero({ event }: { event: DateEvent }): ReactElement {
   // A cached event may still list an occurrence that has passed.
   const next = event.next_occurrences.find(({ date }) => date >= today);
   const { icon, tint } = getOccurrenceAppearance(next ?? event);
-  const title = next?.label ?? event.title;
+  const title = next ? formatOccurrenceLabel(next) : event.title;
 
   return (
     <View className="items-center pb-2">

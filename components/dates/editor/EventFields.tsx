@@ -30,7 +30,8 @@ export function EventFields({ form, timeZone }: EventFieldsProps): ReactElement 
   function applyPreset(preset: DatePresetRead): void {
     const options = { shouldDirty: true, shouldValidate: true };
     form.setValue('title', preset.title, options);
-    form.setValue('rule', toRuleDraft(preset), options);
+    const church = preset.rule.church ?? values.rule.church;
+    form.setValue('rule', { ...toRuleDraft(preset), church }, options);
   }
 
   return (

@@ -19,7 +19,9 @@ export function PresetPicker({ onSelect }: PresetPickerProps): ReactElement {
   const query = useDatePresets();
 
   function renderPreset(preset: DatePresetRead): ReactElement {
-    const { icon, tint } = FAMILY_PRESET_KEYS.includes(preset.key) ? FAMILY_APPEARANCE : createRuleTypeOption(preset.rule_type, t);
+    const { icon, tint } = FAMILY_PRESET_KEYS.includes(preset.key)
+      ? FAMILY_APPEARANCE
+      : createRuleTypeOption(preset.rule_type, t);
     return (
       <ListRow
         key={preset.key}

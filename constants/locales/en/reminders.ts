@@ -38,6 +38,11 @@ export const reminders = {
       telegram: 'We couldn’t reach you on Telegram.',
     },
   },
+  signedOut: {
+    title: 'Sign in to open this',
+    message: 'Use the e-mail address that Rowan wrote to.',
+    action: 'Sign in',
+  },
   circleNotFound: {
     title: 'This circle isn’t here',
     message: 'It may have been deleted, or you’re signed in with an address that isn’t in it.',

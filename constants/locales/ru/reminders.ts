@@ -42,6 +42,11 @@ export const reminders: RussianCatalog<typeof english> = {
       telegram: 'Не удалось написать вам в Telegram.',
     },
   },
+  signedOut: {
+    title: 'Войдите, чтобы открыть',
+    message: 'Укажите тот адрес, на который пришло письмо от Rowan.',
+    action: 'Войти',
+  },
   circleNotFound: {
     title: 'Такого круга здесь нет',
     message: 'Возможно, его удалили или вы вошли с адресом, которого нет среди участников.',

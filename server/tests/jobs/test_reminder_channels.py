@@ -7,9 +7,7 @@ import pytest
 from rowan.jobs.reminders import send_reminders
 from tests.support.api_user import build_date
 from tests.support.dates import create_event
-from tests.support.reminders import TelegramChats, list_subjects
-
-pytestmark = pytest.mark.usefixtures("fake_telegram")
+from tests.support.reminders import TelegramChats, configure_telegram, list_subjects
 
 CHAT_ID = 1001
 EVENT_CASES = {
@@ -27,6 +25,11 @@ EVENT_CASES = {
         date(2027, 2, 6),
     ),
 }
+
+
+@pytest.fixture
+def settings(settings, fake_telegram):
+    return configure_telegram(settings, fake_telegram)
 
 
 @pytest.fixture

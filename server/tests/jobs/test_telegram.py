@@ -3,13 +3,13 @@
 import logging
 
 import pytest
-from pydantic import HttpUrl, SecretStr
 
-from dev.server.fake_telegram import BOT_TOKEN, FakeTelegram
+from dev.server.fake_telegram import BOT_TOKEN
 from rowan.jobs.reminders import send_reminders
 from tests.support.reminders import (
     BIRTH_IN_THREE_DAYS,
     TelegramChats,
+    configure_telegram,
     create_link_token,
     list_log_states,
 )
@@ -19,16 +19,8 @@ REMINDER_TEXT = "🎂 Rose turns 90 in 3 days\nBirthday · Thursday 14 January �
 
 
 @pytest.fixture
-def fake_telegram():
-    with FakeTelegram() as server:
-        yield server
-
-
-@pytest.fixture
 def settings(settings, fake_telegram):
-    settings.telegram_api_url = HttpUrl(fake_telegram.url)
-    settings.telegram_bot_token = SecretStr(BOT_TOKEN)
-    return settings
+    return configure_telegram(settings, fake_telegram)
 
 
 @pytest.fixture

@@ -2,8 +2,10 @@
 
 from urllib.parse import parse_qs, urlparse
 
+from pydantic import HttpUrl, SecretStr
 from sqlalchemy import select
 
+from dev.server.fake_telegram import BOT_TOKEN
 from rowan.jobs.telegram_updates import process_updates
 from rowan.models.reminder_log import ReminderLog
 from tests.support.api_user import build_date
@@ -21,6 +23,12 @@ def list_log_states(context):
     with context.database.begin_read() as session:
         logs = session.scalars(select(ReminderLog))
         return sorted((log.channel.value, log.status.value, log.attempts) for log in logs)
+
+
+def configure_telegram(settings, fake_telegram):
+    settings.telegram_api_url = HttpUrl(fake_telegram.url)
+    settings.telegram_bot_token = SecretStr(BOT_TOKEN)
+    return settings
 
 
 def create_link_token(user):
