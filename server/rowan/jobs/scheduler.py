@@ -17,18 +17,22 @@ JOBS: dict[str, Callable[[AppContext], object]] = {
     "clean-up": clean_up,
     "send-newsletters": send_newsletters,
 }
+_QUARTER_HOURLY = {"minute": "*/15"}
+# clean_up lists every photo file. Reads check expiry themselves, so none depends on its schedule.
+_DAILY = {"hour": 3, "minute": 7}
 
 
 @contextmanager
 def run_background_jobs(context: AppContext) -> Iterator[None]:
-    """Run every job on each quarter hour, and poll Telegram.
+    """Run the jobs on their schedules, and poll Telegram.
 
     On exit, a run in progress finishes its current message and leaves the rest to the next run.
     """
     scheduler = BackgroundScheduler(timezone=UTC)
     for name, job in JOBS.items():
+        schedule = _DAILY if job is clean_up else _QUARTER_HOURLY
         scheduler.add_job(
-            job, "cron", minute="*/15", args=[context], name=name, misfire_grace_time=None
+            job, "cron", **schedule, args=[context], name=name, misfire_grace_time=None
         )
     scheduler.start()
     if context.telegram_gateway.is_configured:
