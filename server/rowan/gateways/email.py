@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from email import policy
+from email.charset import BASE64, Charset
 from email.header import Header
 from email.mime.multipart import MIMEMultipart
 from email.mime.text import MIMEText
@@ -29,6 +30,9 @@ DEFAULT_TIMEOUT_SECONDS = 10.0
 # With the default line length of 78, a long List-Unsubscribe URL is encoded and stops working.
 _ASCII_POLICY = policy.compat32.clone(linesep="\r\n", max_line_length=998)
 _UTF8_POLICY = policy.SMTPUTF8.clone(max_line_length=998)
+# The default also tries quoted-printable, at a cost that is quadratic in the subject's length.
+_SUBJECT_CHARSET = Charset("utf-8")
+_SUBJECT_CHARSET.header_encoding = BASE64
 
 
 @dataclass(frozen=True, slots=True)
@@ -50,7 +54,7 @@ def _serialize_email(email: OutgoingEmail, sender: NameEmail) -> bytes:
     message["To"] = email.to
     # Subjects contain users' text, and a header cannot contain a line break.
     subject = " ".join(email.subject.split())
-    message["Subject"] = Header(subject, "utf-8", header_name="Subject").encode()
+    message["Subject"] = Header(subject, _SUBJECT_CHARSET, header_name="Subject").encode()
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender.email.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"

@@ -18,7 +18,7 @@ JOBS: dict[str, Callable[[AppContext], object]] = {
     "send-newsletters": send_newsletters,
 }
 _QUARTER_HOURLY = {"minute": "*/15"}
-# clean_up lists every photo file. Reads check expiry themselves, so none depends on its schedule.
+# clean_up lists every photo file, which is too slow for each quarter hour.
 _DAILY = {"hour": 3, "minute": 7}
 
 
