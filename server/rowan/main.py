@@ -14,6 +14,9 @@ from rowan.api.router import router
 from rowan.context import AppContext
 from rowan.domain.limits import MAX_BODY_BYTES
 
+# More than one, so that an export does not block every other read.
+MAX_CONCURRENT_READS = 4
+
 
 def _get_operation_id(route: APIRoute) -> str:
     return route.name
@@ -42,4 +45,5 @@ def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
     app.state.write_queue = asyncio.Lock()
+    app.state.read_queue = asyncio.Semaphore(MAX_CONCURRENT_READS)
     return app

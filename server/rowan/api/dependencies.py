@@ -52,23 +52,22 @@ async def get_token_claims(
 Claims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def queue_write_request(request: Request) -> AsyncIterator[bool]:
-    """Yield whether the request writes; if it does, only after earlier writers have finished.
+async def queue_request(request: Request) -> AsyncIterator[bool]:
+    """Wait in the write queue or the read queue, and yield whether the request writes.
 
     Writers that waited in SQLite would each block a worker thread, and could exhaust the pool
-    that the lock's holder needs in order to finish.
+    that the lock's holder needs in order to finish. Readers share the GIL with that holder, so
+    more than a few at once add no throughput and starve the writes.
     """
-    if request.method == "GET":
-        yield False
-        return
-    async with request.app.state.write_queue:
-        yield True
+    is_write = request.method != "GET"
+    async with request.app.state.write_queue if is_write else request.app.state.read_queue:
+        yield is_write
 
 
 def open_session(
     context: Context,
     claims: Claims,
-    is_write: Annotated[bool, Depends(queue_write_request, scope="function")],
+    is_write: Annotated[bool, Depends(queue_request, scope="function")],
 ) -> Iterator[Session]:
     begin = context.database.begin_write if is_write else context.database.begin_read
     with begin(claims.user_id) as session:
