@@ -50,6 +50,11 @@ class Database:
         self.write_engine = create_sqlite_engine(
             path, begin_statement="BEGIN IMMEDIATE", pragmas=["foreign_keys=ON"]
         )
+        self._unsynced_engine = create_sqlite_engine(
+            path,
+            begin_statement="BEGIN IMMEDIATE",
+            pragmas=["foreign_keys=ON", "synchronous=NORMAL"],
+        )
 
     def begin_read(self, viewer_id: UUID | None = None) -> AbstractContextManager[Session]:
         return _begin_transaction(self.read_engine, viewer_id)
@@ -58,9 +63,14 @@ class Database:
         """Hold the database's only write lock; commit on exit. Do no slow work inside."""
         return _begin_transaction(self.write_engine, viewer_id)
 
+    def begin_unsynced_write(self) -> AbstractContextManager[Session]:
+        """As begin_write, without an fsync. Until the next one, a power failure can undo it."""
+        return _begin_transaction(self._unsynced_engine, None)
+
     def close(self) -> None:
         self.read_engine.dispose()
         self.write_engine.dispose()
+        self._unsynced_engine.dispose()
 
 
 def fetch_dictionaries(session: Session, statement: Executable) -> list[dict[str, Any]]:

@@ -101,7 +101,10 @@ class Dispatcher:
         return None
 
     def _record_outcome(self, rows: list[Row], error: Exception | None) -> None:
-        with self._context.database.begin_write() as session:
+        database = self._context.database
+        # A lost "sent" leaves the row pending, which is never sent again either.
+        begin = database.begin_unsynced_write if error is None else database.begin_write
+        with begin() as session:
             for row in rows:
                 row.status = DeliveryStatus.SENT if error is None else DeliveryStatus.FAILED
                 if isinstance(error, TemporaryDeliveryError) and row.attempts <= len(RETRY_DELAYS):
