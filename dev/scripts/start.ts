@@ -1,5 +1,5 @@
 /** `npm run dev`: starts the API and Expo through their dev entry points. Ctrl-C stops both. */
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import net from 'node:net';
@@ -14,19 +14,11 @@ function exitWithError(message: string): never {
   process.exit(1);
 }
 
-function installServerPackages(): void {
-  if (existsSync(path.join(REPOSITORY_ROOT, 'server/.venv/bin/rowan'))) {
-    return;
-  }
-  const { error, status } = spawnSync('poetry', ['-P', 'server', 'install'], {
-    cwd: REPOSITORY_ROOT,
-    stdio: 'inherit',
-  });
-  if (error) {
-    exitWithError('Poetry is not installed. Run `pipx install poetry`, then `npm run dev` again.');
-  }
-  if (status !== 0) {
-    exitWithError('`poetry -P server install` failed. It needs Poetry 2 and Python 3.11 or later.');
+function requireServerPackages(): void {
+  if (!existsSync(path.join(REPOSITORY_ROOT, 'server/.venv/bin/rowan'))) {
+    exitWithError(
+      "The server's packages are missing. Run `poetry -P server install`, then `npm run dev` again.",
+    );
   }
 }
 
@@ -74,7 +66,7 @@ async function startDevelopment(): Promise<void> {
   const inboxPort = await requireFreePort('ROWAN_DEV_INBOX_PORT', 8025);
   const telegramPort = await requireFreePort('ROWAN_DEV_TELEGRAM_PORT', 8026);
   const expoPort = await requireFreePort('ROWAN_DEV_EXPO_PORT', 8081);
-  installServerPackages();
+  requireServerPackages();
   const host = getNetworkAddress();
   const apiUrl = `http://${host}:${apiPort}`;
 
