@@ -116,7 +116,16 @@ it.each([
 
   submitName('Paul');
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(await screen.findAllByText(expectedMessage)).not.toHaveLength(0);
+});
+
+it('shows a refused third parent at the question that resolves it, and in a toast', async () => {
+  const { api } = await renderForm('anna', 'father');
+  api.setRoutes({ [ADD_ROUTE]: createApiFailure(409, 'relation_too_many_parents') });
+
+  submitName('Paul');
+
+  await waitFor(() => expect(screen.getAllByText(/only two parents by birth/)).toHaveLength(2));
 });
 
 it('keeps the form when saving fails offline', async () => {

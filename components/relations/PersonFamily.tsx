@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import {
@@ -21,6 +21,7 @@ import { capitalize, joinDetails } from '@/utils/text';
 import { AnniversaryOffer } from './AnniversaryOffer';
 import { listFamilyMembers, type FamilyMember } from './familyMembers';
 import { KinshipChain } from './KinshipChain';
+import { findPlainChain, getPlainLabel } from './offlineKinship';
 import { RelationSheet } from './RelationSheet';
 import { openAddRelative } from './relativeRoles';
 
@@ -43,19 +44,24 @@ function describeMember(person: Person, member: FamilyMember, label: string, t: 
 
 function FamilySection({ family, person }: { family: Family; person: Person }): ReactElement {
   const { t } = useTranslation();
-  const { data: kinship } = usePersonKinship(person.id);
+  const { data: kinship, isLoading } = usePersonKinship(person.id);
   const sheet = useSheet();
   const [editedId, setEditedId] = useState<string>();
   const members = listFamilyMembers(family, person.id);
   const editedMember = members.find((member) => member.person.id === editedId);
 
-  function getLabel({ person: { id, kinship_label }, kind }: FamilyMember): string {
+  const chain = useMemo(
+    () => kinship?.chain ?? (isLoading ? [] : findPlainChain(family, person.id, t)),
+    [kinship, isLoading, family, person.id, t],
+  );
+
+  function getLabel(member: FamilyMember): string {
+    const { id, kinship_label } = member.person;
     if (person.is_me && kinship_label) {
       return kinship_label;
     }
     const relative = kinship?.close_relatives.find(({ person_id }) => person_id === id);
-    // Offline, the server's label exists only for people who were opened before.
-    return relative?.label ?? t(`relations.family.kinds.${kind}`);
+    return relative?.label ?? getPlainLabel(member, t);
   }
 
   function editMember(member: FamilyMember): void {
@@ -100,7 +106,7 @@ function FamilySection({ family, person }: { family: Family; person: Person }): 
         </ListCard>
         <AnniversaryOffer person={person} members={members} />
       </Section>
-      {kinship && <KinshipChain family={family} chain={kinship.chain} />}
+      <KinshipChain family={family} chain={chain} />
       {editedMember && (
         <RelationSheet sheet={sheet} family={family} person={person} member={editedMember} />
       )}

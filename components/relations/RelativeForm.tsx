@@ -6,7 +6,7 @@ import { DuplicateSheet } from '@/components/people/DuplicateSheet';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { PersonBasicFields } from '@/components/people/PersonBasicFields';
 import { PersonField } from '@/components/people/PersonField';
-import { FieldError, FormChoiceChips, FormScreen, Text } from '@/components/ui';
+import { FormChoiceChips, FormScreen, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { Person } from '@/lib/queries/people';
 import type { Family } from '@/lib/queries/relations';
@@ -23,7 +23,7 @@ export function RelativeForm({ family, person, initialRole }: RelativeFormProps)
   const { t } = useTranslation();
   const state = useRelativeForm(family, person, initialRole);
   const { control } = state.linkForm;
-  const { duplicate, refusal } = state;
+  const { duplicate } = state;
   const [role, source] = useWatch({ control, name: ['role', 'source'] });
 
   return (
@@ -33,14 +33,6 @@ export function RelativeForm({ family, person, initialRole }: RelativeFormProps)
       onSubmit={state.submit}
       isSubmitting={state.isPending}
       leaveGuard={state.leaveGuard}
-      // In the footer, the reason is visible wherever the form is scrolled to.
-      secondaryAction={
-        refusal ? (
-          <View className="pt-1.5">
-            <FieldError message={refusal} />
-          </View>
-        ) : null
-      }
     >
       <View className="gap-3">
         <View className="flex-row items-center gap-3">

@@ -31,8 +31,6 @@ type RelativeFormState = {
   personForm: UseFormReturn<PersonFormValues, unknown, PersonInput>;
   leaveGuard: LeaveGuard;
   isPending: boolean;
-  /** The message of the relation rule that refused the last attempt. */
-  refusal: string | undefined;
   duplicate: Person | undefined;
   duplicateSheet: SheetController;
   changeRole: (role: RelativeRole) => void;
@@ -69,12 +67,13 @@ export function useRelativeForm(
   });
   const leaveGuard = useLeaveGuard(personForm.formState.isDirty || linkForm.formState.isDirty);
 
-  function showRefusal(error: unknown): boolean {
-    const isRefusal = getErrorCode(error)?.startsWith('relation_') ?? false;
-    if (isRefusal) {
-      linkForm.setError('root', { message: getErrorMessage(error, t) });
+  /** Marks the field that can resolve a refusal. The toast covers a field that is scrolled away. */
+  function markRefusedField(error: unknown): void {
+    const code = getErrorCode(error);
+    if (code?.startsWith('relation_')) {
+      const field = code === 'relation_too_many_parents' ? 'parentQualifier' : 'relativeId';
+      linkForm.setError(field, { message: getErrorMessage(error, t) });
     }
-    return isRefusal;
   }
 
   function save(relative: Partial<RelativeCreate>): void {
@@ -82,7 +81,7 @@ export function useRelativeForm(
     addRelative.mutate(request, {
       successMessage: t('relations.form.added'),
       onSuccess: () => leaveGuard.leave(),
-      onError: showRefusal,
+      onError: markRefusedField,
     });
   }
 
@@ -120,7 +119,6 @@ export function useRelativeForm(
     personForm,
     leaveGuard,
     isPending: addRelative.isPending,
-    refusal: linkForm.formState.errors.root?.message,
     duplicate,
     duplicateSheet,
     changeRole: (role) =>

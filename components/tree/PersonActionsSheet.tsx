@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { openAddRelative } from '@/components/relations/relativeRoles';
+import type { RelativeRole } from '@/components/relations/relativeRoles';
 import { RoleGrid } from '@/components/relations/RoleGrid';
 import { Field, ListCard, ListRow, Sheet, type SheetController } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -11,16 +11,17 @@ import { getPersonName } from '@/utils/personName';
 type PersonActionsSheetProps = {
   sheet: SheetController;
   person: Person;
+  onAddRelative: (personId: string, role: RelativeRole) => void;
   onCentre: (personId: string) => void;
 };
 
 export function PersonActionsSheet(props: PersonActionsSheetProps): ReactElement {
-  const { sheet, person, onCentre } = props;
+  const { sheet, person, onAddRelative, onCentre } = props;
   const { t } = useTranslation();
   return (
     <Sheet sheet={sheet} title={getPersonName(person)}>
       <Field label={t('tree.menu.addRelative')}>
-        <RoleGrid onPress={(role) => sheet.closeThen(() => openAddRelative(person.id, role))} />
+        <RoleGrid onPress={(role) => sheet.closeThen(() => onAddRelative(person.id, role))} />
       </Field>
       <ListCard>
         <ListRow

@@ -96,7 +96,6 @@ function MeasuredCanvas(props: TreeCanvasProps & { viewport: Size }): ReactEleme
             label={t('tree.controls.zoomOut')}
             onPress={() => zoomBy(1 / ZOOM_STEP)}
           />
-
           <IconButton
             icon="add"
             variant="plain"

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { IconButton, useSheet } from '@/components/ui';
+import { Button, IconButton, useSheet } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import { LegendSheet } from './LegendSheet';
 import { Toolbar } from './Toolbar';
 
-type TreeControlsProps = { isList: boolean; onToggleList: () => void; onRecentre: () => void };
+type CanvasControlsProps = { onShowList: () => void; onRecentre: () => void };
 
-export function TreeControls({
-  isList,
-  onToggleList,
-  onRecentre,
-}: TreeControlsProps): ReactElement {
+export function CanvasControls({ onShowList, onRecentre }: CanvasControlsProps): ReactElement {
   const { t } = useTranslation();
   const legendSheet = useSheet();
   return (
@@ -25,10 +22,10 @@ export function TreeControls({
           onPress={onRecentre}
         />
         <IconButton
-          icon={isList ? 'git-network-outline' : 'list-outline'}
+          icon="list-outline"
           variant="plain"
-          label={t(isList ? 'tree.controls.showTree' : 'tree.controls.showList')}
-          onPress={onToggleList}
+          label={t('tree.controls.showList')}
+          onPress={onShowList}
         />
         <IconButton
           icon="help-circle-outline"
@@ -39,5 +36,31 @@ export function TreeControls({
       </Toolbar>
       <LegendSheet sheet={legendSheet} />
     </>
+  );
+}
+
+type ListControlsProps = { onShowTree: () => void; onRecentre?: () => void };
+
+/** A bar under the list, since floating buttons would cover its rows. */
+export function ListControls({ onShowTree, onRecentre }: ListControlsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2 border-t border-border px-5 py-2">
+      <Button
+        variant="secondary"
+        size="small"
+        icon="git-network-outline"
+        label={t('tree.controls.showTree')}
+        onPress={onShowTree}
+        className="flex-1"
+      />
+      {onRecentre && (
+        <IconButton
+          icon="locate-outline"
+          label={t('tree.controls.recentre')}
+          onPress={onRecentre}
+        />
+      )}
+    </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { PersonRow } from '@/components/people/PersonRow';
 import { listPeople } from '@/components/relations/familyMembers';
@@ -40,8 +39,6 @@ export function TreeList({ family, layout, onPress, onLongPress }: TreeListProps
       data={rows}
       keyExtractor={({ person }) => person.id}
       onRefresh={useRefreshCircle()}
-      // Keeps the last row clear of the floating controls.
-      ListFooterComponent={<View className="h-12" />}
       renderItem={({ item: { person, generation, index, count } }) => (
         <>
           {index === 0 && <SectionHeader title={t('tree.generation', { number: generation })} />}

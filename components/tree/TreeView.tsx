@@ -4,7 +4,11 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CircleHeader } from '@/components/circles/CircleHeader';
-import { openAddRelative } from '@/components/relations/relativeRoles';
+import {
+  openAddRelative,
+  roleDetails,
+  type RelativeRole,
+} from '@/components/relations/relativeRoles';
 import { IconButton, Screen, useSheet } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { Person } from '@/lib/queries/people';
@@ -16,7 +20,7 @@ import { FirstRelativePrompt } from './FirstRelativePrompt';
 import { PeopleSheet } from './PeopleSheet';
 import { PersonActionsSheet } from './PersonActionsSheet';
 import { TreeCanvas } from './TreeCanvas';
-import { TreeControls } from './TreeControls';
+import { CanvasControls, ListControls } from './TreeControls';
 import { TreeList } from './TreeList';
 import { UnlinkedPeople } from './UnlinkedPeople';
 import { useTreeLayout } from './useTreeLayout';
@@ -60,6 +64,19 @@ export function TreeView({ family, focus }: TreeViewProps): ReactElement {
     recentre();
   }
 
+  function centreOnViewer(): void {
+    centreOn(undefined);
+  }
+
+  /** Opens the branch that will hold the new relative, so that they are in view on return. */
+  function addRelative(personId: string, role: RelativeRole): void {
+    if (layout.cards.some((card) => card.personId === personId)) {
+      const isBelow = ['partner', 'child'].includes(roleDetails[role].kind);
+      expandBranch({ personId, direction: isBelow ? 'down' : 'up' });
+    }
+    openAddRelative(personId, role);
+  }
+
   const headerActions = (
     <View className="flex-row gap-2">
       <IconButton
@@ -83,20 +100,22 @@ export function TreeView({ family, focus }: TreeViewProps): ReactElement {
       header={<CircleHeader title={t('tree.title')} subtitle={subtitle} action={headerActions} />}
     >
       {isFamilyCircle && <UnlinkedPeople family={family} focusId={focus.id} onSelect={openMenu} />}
-      <View className="flex-1">
-        {isList ? (
+      {isList ? (
+        <>
           <TreeList {...content} />
-        ) : (
-          <TreeCanvas {...content} focusId={focus.id} target={target} onExpand={expandBranch} />
-        )}
-        {(layout.cards.length > 1 || !focus.is_me || isList) && (
-          <TreeControls
-            isList={isList}
-            onToggleList={() => setIsList(!isList)}
-            onRecentre={() => centreOn(undefined)}
+          <ListControls
+            onShowTree={() => setIsList(false)}
+            onRecentre={focus.is_me ? undefined : centreOnViewer}
           />
-        )}
-      </View>
+        </>
+      ) : (
+        <View className="flex-1">
+          <TreeCanvas {...content} focusId={focus.id} target={target} onExpand={expandBranch} />
+          {(layout.cards.length > 1 || !focus.is_me) && (
+            <CanvasControls onShowList={() => setIsList(true)} onRecentre={centreOnViewer} />
+          )}
+        </View>
+      )}
       {isFamilyCircle && layout.cards.length === 1 && <FirstRelativePrompt personId={focus.id} />}
       <PeopleSheet
         sheet={searchSheet}
@@ -105,7 +124,12 @@ export function TreeView({ family, focus }: TreeViewProps): ReactElement {
         onSelect={centreOn}
       />
       {menuPerson && (
-        <PersonActionsSheet sheet={menuSheet} person={menuPerson} onCentre={centreOn} />
+        <PersonActionsSheet
+          sheet={menuSheet}
+          person={menuPerson}
+          onAddRelative={addRelative}
+          onCentre={centreOn}
+        />
       )}
     </Screen>
   );

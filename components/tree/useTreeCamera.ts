@@ -16,6 +16,7 @@ import type { TreeCard, TreeLayout } from '@/utils/treeLayout';
 import {
   clampValue,
   computeDefaultScale,
+  findCentralPersonId,
   frameCard,
   getPanLimits,
   zoomCamera,
@@ -34,7 +35,7 @@ type TreeCamera = {
   consumeDrag: () => boolean;
 };
 
-function findCard({ cards }: TreeLayout, { personId }: CameraTarget): TreeCard {
+function findCard({ cards }: TreeLayout, personId: string | undefined): TreeCard {
   return cards.find((card) => card.personId === personId) ?? cards[0];
 }
 
@@ -45,14 +46,18 @@ export function useTreeCamera(
   target: CameraTarget,
 ): TreeCamera {
   const { width, height } = layout;
-  const [initial] = useState(() =>
-    frameCard(findCard(layout, target), layout, viewport, computeDefaultScale(layout, viewport)),
-  );
+  const [initial] = useState(() => frameTarget(computeDefaultScale(layout, viewport)));
   const x = useSharedValue(initial.x);
   const y = useSharedValue(initial.y);
   const scale = useSharedValue(initial.scale);
   const isDragged = useSharedValue(false);
+  /** Whether the user has panned or zoomed since the camera last moved to a target. */
+  const isManual = useSharedValue(false);
   const [tileRange, setTileRange] = useState(() => computeTileRange(initial, viewport));
+
+  function frameTarget(targetScale: number): Camera {
+    return frameCard(findCard(layout, target.personId), layout, viewport, targetScale);
+  }
 
   function getCamera(): Camera {
     return { x: x.get(), y: y.get(), scale: scale.get() };
@@ -68,18 +73,28 @@ export function useTreeCamera(
   useLayoutEffect(() => {
     const previous = shown.current;
     shown.current = { layout, viewport, target };
-    const card = findCard(layout, target);
-    const previousCard = findCard(previous.layout, target);
-    const hasMoved = card.x !== previousCard.x || card.y !== previousCard.y;
-    const hasResized = width !== previous.layout.width || viewport !== previous.viewport;
-    if (!hasMoved && !hasResized && target === previous.target) {
+    if (target !== previous.target) {
+      isManual.set(false);
+    } else if (layout === previous.layout && viewport === previous.viewport) {
       return;
     }
-    // A new layout moves every card. The target stays put, so the eye can follow the animation.
-    x.set((value) => value + (previousCard.x - card.x) * scale.get());
-    y.set((value) => value + (previousCard.y - card.y) * scale.get());
-    const nextScale = target.keepsZoom ? scale.get() : computeDefaultScale(layout, viewport);
-    animateTo(frameCard(card, layout, viewport, nextScale));
+    const keepsPosition = target === previous.target && isManual.get();
+    const camera = getCamera();
+
+    // A new layout moves every card. One card keeps its screen position, so that nothing jumps.
+    const anchorId = keepsPosition
+      ? findCentralPersonId(camera, viewport, previous.layout, layout)
+      : target.personId;
+    const card = findCard(layout, anchorId);
+    const previousCard = findCard(previous.layout, anchorId);
+    x.set(camera.x + (previousCard.x - card.x) * camera.scale);
+    y.set(camera.y + (previousCard.y - card.y) * camera.scale);
+
+    if (!keepsPosition) {
+      animateTo(
+        frameTarget(target.keepsZoom ? camera.scale : computeDefaultScale(layout, viewport)),
+      );
+    }
   });
 
   useAnimatedReaction(
@@ -98,9 +113,11 @@ export function useTreeCamera(
         isDragged.set(false);
         cancelAnimation(x);
         cancelAnimation(y);
+        cancelAnimation(scale);
       })
       .onChange(({ changeX, changeY }) => {
         isDragged.set(true);
+        isManual.set(true);
         x.set(clampValue(x.get() + changeX, getPanLimits(width * scale.get(), viewport.width)));
         y.set(clampValue(y.get() + changeY, getPanLimits(height * scale.get(), viewport.height)));
       })
@@ -111,6 +128,7 @@ export function useTreeCamera(
         y.set(withDecay({ velocity: velocityY, clamp: yLimits }));
       });
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+      isManual.set(true);
       const camera = { x: x.get(), y: y.get(), scale: scale.get() };
       const zoomed = zoomCamera(camera, scaleChange, { x: focalX, y: focalY });
       x.set(zoomed.x);
@@ -118,7 +136,7 @@ export function useTreeCamera(
       scale.set(zoomed.scale);
     });
     return Gesture.Simultaneous(pan, pinch);
-  }, [x, y, scale, isDragged, width, height, viewport]);
+  }, [x, y, scale, isDragged, isManual, width, height, viewport]);
 
   const consumeDrag = useCallback(() => {
     const wasDragged = isDragged.get();
@@ -131,12 +149,10 @@ export function useTreeCamera(
     transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
   }));
 
-  return {
-    gesture,
-    style,
-    tileRange,
-    zoomBy: (factor) =>
-      animateTo(zoomCamera(getCamera(), factor, { x: viewport.width / 2, y: viewport.height / 2 })),
-    consumeDrag,
-  };
+  function zoomBy(factor: number): void {
+    isManual.set(true);
+    animateTo(zoomCamera(getCamera(), factor, { x: viewport.width / 2, y: viewport.height / 2 }));
+  }
+
+  return { gesture, style, tileRange, zoomBy, consumeDrag };
 }

@@ -7,17 +7,21 @@ export function getOtherPersonId(relation: TreeRelation, personId: string): stri
   return relation.from_person === personId ? relation.to_person : relation.from_person;
 }
 
+type Entry<Relation> = {
+  /** Undefined for a placeholder parent. */
+  person: TreePerson | undefined;
+  parentRelations: Relation[];
+  childRelations: Relation[];
+  partnerRelations: Relation[];
+};
+
 /** Adjacency lists over a circle's people and relations. */
 export class FamilyIndex<Relation extends TreeRelation = TreeRelation> {
-  private readonly people = new Map<string, TreePerson>();
-  private readonly placeholderIds = new Set<string>();
-  private readonly parentRelations = new Map<string, Relation[]>();
-  private readonly childRelations = new Map<string, Relation[]>();
-  private readonly partnerRelations = new Map<string, Relation[]>();
+  private readonly entries = new Map<string, Entry<Relation>>();
 
   constructor(people: readonly TreePerson[], relations: readonly Relation[]) {
     for (const person of people) {
-      this.people.set(person.id, person);
+      this.addEntry(person.id, person);
     }
     for (const relation of relations) {
       this.addRelation(relation);
@@ -25,15 +29,15 @@ export class FamilyIndex<Relation extends TreeRelation = TreeRelation> {
   }
 
   getParentRelations(personId: string): Relation[] {
-    return this.parentRelations.get(personId) ?? [];
+    return this.entries.get(personId)?.parentRelations ?? [];
   }
 
   getChildRelations(personId: string): Relation[] {
-    return this.childRelations.get(personId) ?? [];
+    return this.entries.get(personId)?.childRelations ?? [];
   }
 
   getPartnerRelations(personId: string): Relation[] {
-    return this.partnerRelations.get(personId) ?? [];
+    return this.entries.get(personId)?.partnerRelations ?? [];
   }
 
   getParentIds(personId: string): string[] {
@@ -56,7 +60,7 @@ export class FamilyIndex<Relation extends TreeRelation = TreeRelation> {
   }
 
   getGender(personId: string): TreePerson['gender'] {
-    return this.people.get(personId)?.gender;
+    return this.entries.get(personId)?.person?.gender;
   }
 
   getTwinGroup(personId: string): string | undefined {
@@ -64,13 +68,22 @@ export class FamilyIndex<Relation extends TreeRelation = TreeRelation> {
     return relation?.twin_group ?? undefined;
   }
 
+  /** Returns the parents, children and partners. */
+  getNeighbourIds(personId: string): string[] {
+    return [
+      ...this.getParentIds(personId),
+      ...this.getChildIds(personId),
+      ...this.getPartnerIds(personId),
+    ];
+  }
+
   hasRelations(personId: string): boolean {
-    const adjacencyLists = [this.parentRelations, this.childRelations, this.partnerRelations];
-    return adjacencyLists.some((relations) => relations.has(personId));
+    return this.getNeighbourIds(personId).length > 0;
   }
 
   isPlaceholder(personId: string): boolean {
-    return this.placeholderIds.has(personId);
+    const entry = this.entries.get(personId);
+    return entry !== undefined && entry.person === undefined;
   }
 
   /** Returns everyone with a path to `personId`, stopping soon after `limit` people. */
@@ -80,47 +93,48 @@ export class FamilyIndex<Relation extends TreeRelation = TreeRelation> {
       if (connectedIds.size > limit) {
         break;
       }
-      const neighbourIds = [
-        ...this.getParentIds(id),
-        ...this.getChildIds(id),
-        ...this.getPartnerIds(id),
-      ];
-      neighbourIds.forEach((neighbourId) => connectedIds.add(neighbourId));
+      this.getNeighbourIds(id).forEach((neighbourId) => connectedIds.add(neighbourId));
     }
     return connectedIds;
   }
 
   /** Sorts the oldest first and unknown births last, keeping twins together. */
   sortByBirth(personIds: readonly string[]): string[] {
-    const sortedIds = [...personIds].sort((a, b) => this.getBirthKey(a) - this.getBirthKey(b));
+    const births = personIds.map((id) => ({ id, key: this.getBirthKey(id) }));
+    births.sort((a, b) => a.key - b.key);
     const idsByTwinGroup = new Map<string, string[]>();
-    sortedIds.forEach((id) => appendToGroup(idsByTwinGroup, this.getTwinGroup(id) ?? id, id));
+    births.forEach(({ id }) => appendToGroup(idsByTwinGroup, this.getTwinGroup(id) ?? id, id));
     return [...idsByTwinGroup.values()].flat();
   }
 
   private getBirthKey(personId: string): number {
-    const birth = this.people.get(personId)?.birth;
+    const birth = this.entries.get(personId)?.person?.birth;
     if (!birth?.year) {
       return UNKNOWN_BIRTH_YEAR * 10_000;
     }
     return birth.year * 10_000 + (birth.month ?? 0) * 100 + (birth.day ?? 0);
   }
 
+  private addEntry(id: string, person: TreePerson | undefined): void {
+    this.entries.set(id, { person, parentRelations: [], childRelations: [], partnerRelations: [] });
+  }
+
   private addRelation(relation: Relation): void {
+    if (relation.has_placeholder_parent && !this.entries.has(relation.from_person)) {
+      this.addEntry(relation.from_person, undefined);
+    }
+    const source = this.entries.get(relation.from_person);
+    const target = this.entries.get(relation.to_person);
     // People and relations are cached separately, so a relation can outlive one of its people.
-    const hasSource = relation.has_placeholder_parent || this.people.has(relation.from_person);
-    if (!hasSource || !this.people.has(relation.to_person)) {
+    if (!source || !target) {
       return;
     }
     if (relation.type === 'partner') {
-      appendToGroup(this.partnerRelations, relation.from_person, relation);
-      appendToGroup(this.partnerRelations, relation.to_person, relation);
-      return;
-    }
-    appendToGroup(this.parentRelations, relation.to_person, relation);
-    appendToGroup(this.childRelations, relation.from_person, relation);
-    if (!this.people.has(relation.from_person)) {
-      this.placeholderIds.add(relation.from_person);
+      source.partnerRelations.push(relation);
+      target.partnerRelations.push(relation);
+    } else {
+      source.childRelations.push(relation);
+      target.parentRelations.push(relation);
     }
   }
 }

@@ -37,9 +37,11 @@ function measureSpan(family: Family): Span {
 
 /** Of two lines that run the same way, the one that starts further along must be higher. */
 function compareSpans(a: Span, b: Span): number {
-  const getDirection = ({ left, right, stemX }: Span): number =>
-    right - stemX > stemX - left ? 1 : -1;
   return getDirection(a) - getDirection(b) || getDirection(a) * (b.stemX - a.stemX);
+}
+
+function getDirection({ left, right, stemX }: Span): number {
+  return right - stemX > stemX - left ? 1 : -1;
 }
 
 function doOverlap(a: Span, b: Span): boolean {

@@ -1,3 +1,4 @@
+import { appendToGroup } from './collections';
 import type { FamilyIndex } from './FamilyIndex';
 import type { PartnerGroup } from './groupPartners';
 
@@ -6,12 +7,17 @@ export function assignRows(
   index: FamilyIndex,
   groups: ReadonlyMap<string, PartnerGroup>,
 ): Map<PartnerGroup, number> {
-  const findGroups = (personIds: string[]): PartnerGroup[] =>
-    personIds.map((id) => groups.get(id)).filter((group) => group !== undefined);
-  const findParentGroups = (group: PartnerGroup): PartnerGroup[] =>
-    findGroups(group.flatMap((id) => index.getParentIds(id)));
-  const findChildGroups = (group: PartnerGroup): PartnerGroup[] =>
-    findGroups(group.flatMap((id) => index.getChildIds(id)));
+  const parentGroups = new Map<PartnerGroup, PartnerGroup[]>();
+  const childGroups = new Map<PartnerGroup, PartnerGroup[]>();
+  for (const [personId, group] of groups) {
+    for (const { from_person } of index.getParentRelations(personId)) {
+      const parentGroup = groups.get(from_person);
+      if (parentGroup) {
+        appendToGroup(parentGroups, group, parentGroup);
+        appendToGroup(childGroups, parentGroup, group);
+      }
+    }
+  }
 
   // Count generations outwards from the focused person, whose group is the first.
   const generations = new Map<PartnerGroup, number>();
@@ -20,8 +26,8 @@ export function assignRows(
     for (const [group, generation] of pending) {
       if (!generations.has(group)) {
         generations.set(group, generation);
-        findParentGroups(group).forEach((parent) => pending.push([parent, generation - 1]));
-        findChildGroups(group).forEach((child) => pending.push([child, generation + 1]));
+        parentGroups.get(group)?.forEach((parent) => pending.push([parent, generation - 1]));
+        childGroups.get(group)?.forEach((child) => pending.push([child, generation + 1]));
       }
     }
   };
@@ -36,7 +42,9 @@ export function assignRows(
       return knownRow;
     }
     const preferredRow = (generations.get(group) ?? 0) - topGeneration;
-    const rowsBelowParents = findParentGroups(group).map((parent) => resolveRow(parent) + 1);
+    const rowsBelowParents = (parentGroups.get(group) ?? []).map(
+      (parent) => resolveRow(parent) + 1,
+    );
     const row = Math.max(preferredRow, ...rowsBelowParents);
     rows.set(group, row);
     return row;

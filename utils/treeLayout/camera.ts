@@ -1,6 +1,6 @@
 import { CARD_HEIGHT, CARD_WIDTH } from './dimensions';
 import type { Camera, Size } from './tiles';
-import type { Point, TreeCard } from './types';
+import type { Point, TreeCard, TreeLayout } from './types';
 
 export const MIN_SCALE = 0.3;
 export const MAX_SCALE = 2;
@@ -48,4 +48,19 @@ export function frameCard(card: TreeCard, tree: Size, viewport: Size, scale: num
     x: frameAxis(card.x + CARD_WIDTH / 2, tree.width, viewport.width),
     y: frameAxis(card.y + CARD_HEIGHT / 2, tree.height, viewport.height),
   };
+}
+
+/** Returns the person nearest to the viewport's centre, of those who are in both layouts. */
+export function findCentralPersonId(
+  camera: Camera,
+  viewport: Size,
+  layout: TreeLayout,
+  nextLayout: TreeLayout,
+): string | undefined {
+  const centreX = (viewport.width / 2 - camera.x) / camera.scale - CARD_WIDTH / 2;
+  const centreY = (viewport.height / 2 - camera.y) / camera.scale - CARD_HEIGHT / 2;
+  const measureDistance = ({ x, y }: TreeCard): number => Math.hypot(x - centreX, y - centreY);
+  const nextIds = new Set(nextLayout.cards.map(({ personId }) => personId));
+  const cards = layout.cards.filter(({ personId }) => nextIds.has(personId));
+  return cards.sort((a, b) => measureDistance(a) - measureDistance(b)).at(0)?.personId;
 }

@@ -1,5 +1,5 @@
 import { CARD_WIDTH, computeTreeLayout, FamilyIndex, type TreeLayout, type TreeRelation } from '.';
-import { PARTNER_GAP } from './dimensions';
+import { PARTNER_GAP, SIBLING_GAP } from './dimensions';
 
 function linkParents(parents: string[], children: string[], overrides = {}): TreeRelation[] {
   return parents.flatMap((parent) =>
@@ -78,6 +78,34 @@ describe('computeTreeLayout', () => {
     const layout = computeTreeLayout(buildIndex(linkParents(['mum'], manyChildren)), 'child0');
 
     expect(getCard(layout, 'mum').x - getCard(layout, 'child0').x).toBe(64);
+  });
+
+  it('keeps a sibling beside the focused person, however many children they have', () => {
+    const relations = [
+      ...linkParents(['mum'], ['me', 'sister']),
+      ...linkParents(['sister'], manyChildren),
+    ];
+
+    const layout = computeTreeLayout(buildIndex(relations), 'me');
+
+    expect(Math.abs(getCard(layout, 'sister').x - getCard(layout, 'me').x)).toBe(
+      CARD_WIDTH + SIBLING_GAP,
+    );
+  });
+
+  it("keeps the focused person's parents and current couples adjacent among three partners", () => {
+    const relations = [
+      ...linkCouple(['dad', 'firstWife'], [], 'divorced'),
+      ...linkCouple(['dad', 'thirdWife']),
+      ...linkCouple(['dad', 'mum'], ['me'], 'divorced'),
+      ...linkCouple(['stepdad', 'mum']),
+    ];
+
+    const [parentRow] = listRows(computeTreeLayout(buildIndex(relations), 'me'));
+
+    expect(parentRow.filter((id) => id !== 'firstWife').join()).toMatch(
+      /^(thirdWife,dad,mum,stepdad|stepdad,mum,dad,thirdWife)$/,
+    );
   });
 
   it('orders siblings by birth', () => {

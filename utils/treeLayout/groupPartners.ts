@@ -1,8 +1,10 @@
-import { appendToGroup, getRequired, groupBy } from './collections';
-import type { FamilyIndex } from './FamilyIndex';
+import { getRequired, groupBy } from './collections';
+import { getOtherPersonId, type FamilyIndex } from './FamilyIndex';
 
 /** The IDs of people who share a block, from left to right. */
 export type PartnerGroup = string[];
+
+type Pair = [firstId: string, secondId: string];
 
 /** Maps each visible person to their group: partners and co-parents who can share a row. */
 export function groupPartners(
@@ -10,46 +12,65 @@ export function groupPartners(
   visibleIds: ReadonlySet<string>,
 ): Map<string, PartnerGroup> {
   const groups = new Map([...visibleIds].map((id) => [id, [id]]));
-  const neighbourIds = new Map<string, string[]>();
+  const hasFreeSide = (id: string): boolean => {
+    const group = getRequired(groups, id);
+    return group[0] === id || group.at(-1) === id;
+  };
 
-  for (const [firstId, secondId] of listPairs(index, visibleIds)) {
-    const first = getRequired(groups, firstId);
-    const second = getRequired(groups, secondId);
-    // A shared row would put a parent beside or below their own descendant.
-    if (
-      first === second ||
-      isAncestorGroup(index, groups, first, second) ||
-      isAncestorGroup(index, groups, second, first)
-    ) {
-      continue;
+  // A person has two sides. Their further partners wait, so as not to take anyone else's side.
+  const distantPairs: Pair[] = [];
+  for (const pair of listPairs(index, visibleIds)) {
+    if (pair.every(hasFreeSide)) {
+      joinGroups(index, groups, pair);
+    } else {
+      distantPairs.push(pair);
     }
-    first.push(...second);
-    second.forEach((id) => groups.set(id, first));
-    appendToGroup(neighbourIds, firstId, secondId);
-    appendToGroup(neighbourIds, secondId, firstId);
   }
-
-  for (const group of new Set(groups.values())) {
-    const chain = arrangeAsChain(group, neighbourIds);
-    chain.forEach((id) => groups.set(id, chain));
-  }
+  distantPairs.forEach((pair) => joinGroups(index, groups, pair));
   return groups;
 }
 
-function listPairs(index: FamilyIndex, visibleIds: ReadonlySet<string>): [string, string][] {
-  const pairs: [string, string][] = [];
-  for (const personId of visibleIds) {
-    index.getPartnerIds(personId).forEach((partnerId) => pairs.push([personId, partnerId]));
-  }
+/** Lists the pairs by priority: the nearest relatives' parents and current partners come first. */
+function listPairs(index: FamilyIndex, visibleIds: ReadonlySet<string>): Pair[] {
+  const pairs: Pair[] = [];
+  const divorcedPairs: Pair[] = [];
   for (const personId of visibleIds) {
     const relations = groupBy(index.getParentRelations(personId), ({ qualifier }) => qualifier);
     for (const [first, ...others] of relations.values()) {
-      if (first) {
-        others.forEach((other) => pairs.push([first.from_person, other.from_person]));
-      }
+      others.forEach((other) => pairs.push([first.from_person, other.from_person]));
+    }
+    for (const relation of index.getPartnerRelations(personId)) {
+      const list = relation.qualifier === 'divorced' ? divorcedPairs : pairs;
+      list.push([personId, getOtherPersonId(relation, personId)]);
     }
   }
-  return pairs.filter((pair) => pair.every((id) => visibleIds.has(id)));
+  return [...pairs, ...divorcedPairs].filter((pair) => pair.every((id) => visibleIds.has(id)));
+}
+
+/** Joins two people's groups by the ends that are nearest to them. */
+function joinGroups(
+  index: FamilyIndex,
+  groups: Map<string, PartnerGroup>,
+  [firstId, secondId]: Pair,
+): void {
+  const first = getRequired(groups, firstId);
+  const second = getRequired(groups, secondId);
+  // A shared row would put a parent beside or below their own descendant.
+  if (
+    first === second ||
+    isAncestorGroup(index, groups, first, second) ||
+    isAncestorGroup(index, groups, second, first)
+  ) {
+    return;
+  }
+  if (first.indexOf(firstId) < (first.length - 1) / 2) {
+    first.reverse();
+  }
+  if (second.indexOf(secondId) > (second.length - 1) / 2) {
+    second.reverse();
+  }
+  first.push(...second);
+  second.forEach((id) => groups.set(id, first));
 }
 
 function isAncestorGroup(
@@ -70,24 +91,4 @@ function isAncestorGroup(
     }
   }
   return ancestorGroups.has(candidate);
-}
-
-/** Walks the group from one end, so that a person with two partners stands between them. */
-function arrangeAsChain(
-  group: PartnerGroup,
-  neighbourIds: ReadonlyMap<string, string[]>,
-): PartnerGroup {
-  const countNeighbours = (id: string): number => neighbourIds.get(id)?.length ?? 0;
-  const sortByNeighbourCount = (ids: string[]): string[] =>
-    [...ids].sort((a, b) => countNeighbours(a) - countNeighbours(b));
-
-  const chain = new Set<string>();
-  const visitPerson = (id: string): void => {
-    if (!chain.has(id)) {
-      chain.add(id);
-      sortByNeighbourCount(neighbourIds.get(id) ?? []).forEach(visitPerson);
-    }
-  };
-  sortByNeighbourCount(group).forEach(visitPerson);
-  return [...chain];
 }

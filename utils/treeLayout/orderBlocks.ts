@@ -66,6 +66,9 @@ class BlockWalker {
   }
 
   private orderDescendants(block: Block, inner?: InnerBranch): Block[] {
+    if (block.childFamilies.length === 0) {
+      return [block];
+    }
     const children = this.claimChildren(block, inner);
     const middleIndex = Math.floor(children.length / 2);
     const branches = children.map((child, childIndex) => {
@@ -98,8 +101,8 @@ class BlockWalker {
   private addAncestors(block: Block, order: Block[], getSide: (node: LayoutNode) => Side): Block[] {
     const ancestors: Record<Side, Block[]> = { left: [], right: [] };
     for (const node of block.nodes) {
-      const side = getSide(node);
       for (const parentBlock of this.findParentBlocks(node)) {
+        const side = getSide(node);
         ancestors[side].push(...this.orderAncestors(parentBlock, side));
       }
     }

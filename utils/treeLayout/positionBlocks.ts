@@ -6,7 +6,7 @@ import {
 } from './alignments';
 import { appendToGroup, groupBy } from './collections';
 import { FAMILY_GAP, HORIZONTAL_PADDING, SIBLING_GAP } from './dimensions';
-import { getBlockWidth } from './geometry';
+import { getBlockWidth, listParentFamilies } from './geometry';
 import type { Block, Family, LayoutNode } from './types';
 
 const SWEEP_COUNT = 12;
@@ -59,6 +59,7 @@ export function positionBlocks(
     rows.forEach((row) => shiftRow(row, 'parents'));
     rowsFromBottom.forEach((row) => shiftRow(row, 'children'));
   }
+  gatherSiblings(blockRows.find(([row]) => row === focus.block.row)?.[1] ?? [], focus);
 
   const left = Math.min(...orderedBlocks.map(({ x }) => x));
   for (const block of orderedBlocks) {
@@ -66,11 +67,32 @@ export function positionBlocks(
   }
 }
 
+/** Closes the gaps between `focus` and their siblings, whom wide branches would push off screen. */
+function gatherSiblings(row: Block[], focus: LayoutNode): void {
+  const families = listParentFamilies(focus);
+  const parentBlocks = families.map(({ block }) => block);
+  const isSibling = (block: Block | undefined): boolean =>
+    block?.parentFamilies.some((family) => parentBlocks.includes(family.block)) ?? false;
+
+  const focusIndex = row.indexOf(focus.block);
+  for (let index = focusIndex + 1; isSibling(row[index]); index += 1) {
+    row[index].x = row[index - 1].x + measureDistance(row[index - 1], row[index]);
+  }
+  for (let index = focusIndex - 1; isSibling(row[index]); index -= 1) {
+    row[index].x = row[index + 1].x - measureDistance(row[index], row[index + 1]);
+  }
+}
+
+/** Returns the least distance between the left edges of two neighbours. */
+function measureDistance(left: Block, right: Block): number {
+  const areSiblings = left.parentFamilies.some((family) => right.parentFamilies.includes(family));
+  return getBlockWidth(left) + (areSiblings ? SIBLING_GAP : FAMILY_GAP);
+}
+
 function packRow(blocks: Block[]): void {
   for (let index = 1; index < blocks.length; index += 1) {
     const [left, right] = [blocks[index - 1], blocks[index]];
-    const areSiblings = left.parentFamilies.some((family) => right.parentFamilies.includes(family));
-    right.x = left.x + getBlockWidth(left) + (areSiblings ? SIBLING_GAP : FAMILY_GAP);
+    right.x = left.x + measureDistance(left, right);
   }
 }
 

@@ -27,7 +27,8 @@ function routeChildEdges(index: FamilyIndex, family: Family, laneY: number): Tre
   const isUnknownFamily = parentIds.every((id) => index.isPlaceholder(id));
   const starts = routeStarts(family, stemX);
 
-  return family.children.flatMap(({ node, personId, qualifier }) => {
+  const edges: TreeEdge[] = [];
+  for (const { node, personId, qualifier } of family.children) {
     const centreX = getNodeCentreX(node);
     const canSnap = !node.isWaypoint && Math.abs(centreX - stemX) <= SNAP_DISTANCE;
     const childX = canSnap ? stemX : centreX;
@@ -36,12 +37,12 @@ function routeChildEdges(index: FamilyIndex, family: Family, laneY: number): Tre
       { x: childX, y: laneY },
       { x: childX, y: getRowTop(node.block) },
     ];
-    return starts.map((start) => ({
-      kind: isUnknownFamily ? 'placeholder' : qualifier,
-      personIds: [...parentIds, personId],
-      points: [...start, ...end],
-    }));
-  });
+    const kind = isUnknownFamily ? 'placeholder' : qualifier;
+    for (const start of starts) {
+      edges.push({ kind, personIds: [...parentIds, personId], points: [...start, ...end] });
+    }
+  }
+  return edges;
 }
 
 /** Returns the ways from a family's parents to its stem. */

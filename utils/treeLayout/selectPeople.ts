@@ -43,20 +43,9 @@ export function findCollapsedBranches(
 ): CollapsedBranch[] {
   const branches: CollapsedBranch[] = [];
   const countedIds = new Set<string>();
-  const isVisible = (id: string): boolean => visibleIds.has(id);
   for (const personId of visibleIds) {
     for (const direction of DIRECTIONS) {
-      const isOpen =
-        direction === 'up'
-          ? index.getParentIds(personId).every(isVisible)
-          : index.getChildIds(personId).every(isVisible) &&
-            index.getPartnerIds(personId).every(isVisible);
-      if (isOpen) {
-        continue;
-      }
-      const hiddenIds = listBranchIds(index, { personId, direction }).filter(
-        (id) => !visibleIds.has(id) && !index.isPlaceholder(id),
-      );
+      const hiddenIds = listHiddenIds(index, { personId, direction }, visibleIds);
       if (hiddenIds.some((id) => !countedIds.has(id))) {
         branches.push({ personId, direction, personCount: hiddenIds.length });
         hiddenIds.forEach((id) => countedIds.add(id));
@@ -64,6 +53,24 @@ export function findCollapsedBranches(
     }
   }
   return branches;
+}
+
+function listHiddenIds(
+  index: FamilyIndex,
+  branch: Branch,
+  visibleIds: ReadonlySet<string>,
+): string[] {
+  const { personId, direction } = branch;
+  const linkedIds =
+    direction === 'up'
+      ? index.getParentIds(personId)
+      : [...index.getChildIds(personId), ...index.getPartnerIds(personId)];
+  if (linkedIds.every((id) => visibleIds.has(id))) {
+    return [];
+  }
+  return listBranchIds(index, branch).filter(
+    (id) => !visibleIds.has(id) && !index.isPlaceholder(id),
+  );
 }
 
 function selectBloodRelativeIds(index: FamilyIndex, focusId: string): Set<string> {
@@ -94,7 +101,10 @@ function listBranchIds(index: FamilyIndex, { personId, direction }: Branch): str
   if (direction === 'up') {
     return [...index.getParentIds(personId), ...index.getSiblingIds(personId)];
   }
-  const childIds = index.getChildIds(personId);
-  const coParentIds = childIds.flatMap((id) => index.getParentIds(id));
-  return [...new Set([...index.getPartnerIds(personId), ...coParentIds, ...childIds])];
+  const ids = new Set(index.getPartnerIds(personId));
+  for (const childId of index.getChildIds(personId)) {
+    index.getParentIds(childId).forEach((parentId) => ids.add(parentId));
+    ids.add(childId);
+  }
+  return [...ids];
 }

@@ -49,10 +49,19 @@ export const relations = {
     emptyTitle: 'Add the first relative',
     emptyMessage: 'A parent, partner, child, brother or sister',
     addAnniversary: 'Add the wedding anniversary',
-    kinds: { parent: 'parent', partner: 'partner', sibling: 'sibling', child: 'child' },
     // Keyed by the gender of the person whose relative it is.
     theirs: { female: 'her %{label}', male: 'his %{label}', unknown: 'their %{label}' },
     viewerRole: 'your %{label}',
+  },
+  plainRoles: {
+    parent: { female: 'mum', male: 'dad', unknown: 'parent' },
+    stepParent: { female: 'stepmum', male: 'stepdad', unknown: 'step-parent' },
+    spouse: { female: 'wife', male: 'husband', unknown: 'spouse' },
+    exSpouse: { female: 'ex-wife', male: 'ex-husband', unknown: 'ex-spouse' },
+    partner: { female: 'partner', male: 'partner', unknown: 'partner' },
+    sibling: { female: 'sister', male: 'brother', unknown: 'sibling' },
+    child: { female: 'daughter', male: 'son', unknown: 'child' },
+    stepChild: { female: 'stepdaughter', male: 'stepson', unknown: 'stepchild' },
   },
   chain: {
     title: "How you're related",

@@ -51,10 +51,19 @@ export const relations: RussianCatalog<typeof english> = {
     emptyTitle: 'Добавить родственника',
     emptyMessage: 'Родителей, супругов, детей, братьев и сестёр',
     addAnniversary: 'Добавить годовщину свадьбы',
-    kinds: { parent: 'родитель', partner: 'партнёр', sibling: 'брат или сестра', child: 'ребёнок' },
     theirs: { female: 'её %{label}', male: 'его %{label}', unknown: '%{label}' },
     // «Ваш» cannot precede a compound label such as «муж тёти».
     viewerRole: 'вам — %{label}',
+  },
+  plainRoles: {
+    parent: { female: 'мама', male: 'папа', unknown: 'родитель' },
+    stepParent: { female: 'мачеха', male: 'отчим', unknown: 'отчим или мачеха' },
+    spouse: { female: 'жена', male: 'муж', unknown: 'супруг' },
+    exSpouse: { female: 'бывшая жена', male: 'бывший муж', unknown: 'бывший супруг' },
+    partner: { female: 'партнёрша', male: 'партнёр', unknown: 'партнёр' },
+    sibling: { female: 'сестра', male: 'брат', unknown: 'брат или сестра' },
+    child: { female: 'дочь', male: 'сын', unknown: 'ребёнок' },
+    stepChild: { female: 'падчерица', male: 'пасынок', unknown: 'пасынок или падчерица' },
   },
   chain: {
     title: 'Как вы связаны',
