@@ -97,6 +97,46 @@ test('dragging from a card pans the tree, and recentring brings it back', async 
   await expect(page).toHaveURL(/\/tree$/);
 });
 
+test('"+N" opens a branch', async ({ page, smiths }) => {
+  const markId = await smiths.addRelative(smiths.annaId, 'partner', { first_name: 'Mark' });
+  let ancestorId = await smiths.addRelative(markId, 'parent', { first_name: 'Victor' });
+  // Only a family of over 30 people has collapsed branches.
+  for (let generation = 0; generation < 30; generation += 1) {
+    ancestorId = await smiths.addRelative(ancestorId, 'parent', { first_name: 'Ancestor' });
+  }
+  await smiths.open('/tree');
+
+  await getButton(page, 'Show 1 more relative of Mark').click();
+
+  await expect(page.getByRole('button', { name: /^Victor/ })).toBeInViewport();
+});
+
+test('a relative added to a distant card is in view afterwards', async ({ page, smiths, t }) => {
+  let youngestId = smiths.annaId;
+  for (const name of ['Ben', 'Dan', 'Eli', 'Finn']) {
+    youngestId = await smiths.addRelative(youngestId, 'child', {
+      first_name: name,
+      gender: 'male',
+    });
+  }
+  await smiths.open('/tree');
+  await expect(getButton(page, 'Anna, you')).toBeVisible();
+  await page.mouse.move(40, 650);
+  await page.mouse.down();
+  await page.mouse.move(40, 350, { steps: 5 });
+  await page.mouse.up();
+
+  await addRelativeOnCard(
+    page,
+    'Finn, great-great-grandson',
+    'Child',
+    'Gus',
+    t('people.form.genders.male'),
+  );
+
+  await expect(getButton(page, 'Gus, relative')).toBeInViewport();
+});
+
 test('pinching zooms the tree', async ({ page, context, smiths }) => {
   await smiths.addRelative(smiths.annaId, 'child', { first_name: 'Ben' });
   await smiths.open('/tree');

@@ -71,12 +71,14 @@ class BlockWalker {
     }
     const children = this.claimChildren(block, inner);
     const middleIndex = Math.floor(children.length / 2);
+    const innerIndex = children.findIndex((child) => child.block === inner?.block);
+    const pivotIndex = innerIndex >= 0 ? innerIndex : middleIndex;
     const branches = children.map((child, childIndex) => {
       if (child.block === inner?.block) {
         return inner.order;
       }
       // Partners stand on the outside, which keeps siblings close to each other.
-      this.moveToSide(child, childIndex < middleIndex ? 'right' : 'left');
+      this.moveToSide(child, childIndex < pivotIndex ? 'right' : 'left');
       return this.addAncestors(child.block, this.orderDescendants(child.block), getSideOf(child));
     });
     branches.splice(middleIndex, 0, [block]);

@@ -58,9 +58,9 @@ export const relations: RussianCatalog<typeof english> = {
   plainRoles: {
     parent: { female: 'мама', male: 'папа', unknown: 'родитель' },
     stepParent: { female: 'мачеха', male: 'отчим', unknown: 'отчим или мачеха' },
-    spouse: { female: 'жена', male: 'муж', unknown: 'супруг' },
-    exSpouse: { female: 'бывшая жена', male: 'бывший муж', unknown: 'бывший супруг' },
-    partner: { female: 'партнёрша', male: 'партнёр', unknown: 'партнёр' },
+    spouse: { female: 'жена', male: 'муж', unknown: 'супруг или супруга' },
+    exSpouse: { female: 'бывшая жена', male: 'бывший муж', unknown: 'бывший супруг или супруга' },
+    partner: { female: 'спутница', male: 'спутник', unknown: 'партнёр' },
     sibling: { female: 'сестра', male: 'брат', unknown: 'брат или сестра' },
     child: { female: 'дочь', male: 'сын', unknown: 'ребёнок' },
     stepChild: { female: 'падчерица', male: 'пасынок', unknown: 'пасынок или падчерица' },

@@ -100,6 +100,12 @@ def update_relation(
         raise build_violation_error(violation)
     relation.qualifier = qualifier
     relation.mark_updated(viewer.now)
+    # The qualifier decides whether the couple's anniversary is due today.
+    session.execute(
+        update(DateEvent)
+        .where(DateEvent.relation_id == relation.id)
+        .values(has_reminder_changes=True)
+    )
 
 
 def delete_relation(session: Session, viewer: Viewer, relation_id: UUID) -> None:
