@@ -195,12 +195,7 @@ def test_approximate_birth_year_causes_no_reminder(run_at, smtp_sink, owner, cir
     assert smtp_sink.messages == []
 
 
-@pytest.mark.parametrize(
-    ("qualifier", "expected"), [("married", ["In 3 days: Wedding"]), ("divorced", [])]
-)
-def test_anniversary_is_reminded_unless_divorced(
-    context, smtp_sink, owner, circle_path, qualifier, expected
-):
+def create_couple_with_anniversary(owner, circle_path, qualifier):
     helen, david = (owner.create_person(circle_path, name) for name in ("Helen", "David"))
     relation = owner.post_json(
         f"{circle_path}/relations",
@@ -217,10 +212,30 @@ def test_anniversary_is_reminded_unless_divorced(
         rule={"month": 1, "day": 14},
         relation_id=relation["id"],
     )
+    return relation
+
+
+@pytest.mark.parametrize(
+    ("qualifier", "expected"), [("married", ["In 3 days: Wedding"]), ("divorced", [])]
+)
+def test_anniversary_is_reminded_unless_divorced(
+    context, smtp_sink, owner, circle_path, qualifier, expected
+):
+    create_couple_with_anniversary(owner, circle_path, qualifier)
 
     send_reminders(context)
 
     assert list_subjects(smtp_sink, owner) == expected
+
+
+def test_undoing_a_divorce_sends_the_reminder_due_today(context, smtp_sink, owner, circle_path):
+    relation = create_couple_with_anniversary(owner, circle_path, "divorced")
+    send_reminders(context)
+
+    owner.patch(f"{circle_path}/relations/{relation['id']}", json={"qualifier": "married"})
+    send_reminders(context)
+
+    assert list_subjects(smtp_sink, owner) == ["In 3 days: Wedding"]
 
 
 def test_dates_of_all_circles_share_one_message(context, smtp_sink, owner, rose):
