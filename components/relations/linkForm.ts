@@ -91,20 +91,42 @@ export function findLinkCandidates(
 
 type RoleDefaults = Pick<LinkValues, 'role' | 'secondParentId' | 'checkedIds'>;
 
+/** A child with another known parent, such as a half-sibling, probably has a family of their own. */
+function isLikelyChild(index: Index, childId: string, expectedParentIds: string[]): boolean {
+  const parentIds = listKnownParentIds(index, childId);
+  return (
+    parentIds.length === expectedParentIds.length &&
+    parentIds.every((id) => expectedParentIds.includes(id))
+  );
+}
+
+function listLikelyCheckedIds(index: Index, personId: string, role: RelativeRole): string[] {
+  const { secondParentIds, checklistIds } = findLinkCandidates(index, personId, role);
+  switch (roleDetails[role].kind) {
+    case 'parent':
+      return checklistIds.filter((id) => isLikelyChild(index, id, secondParentIds));
+    case 'partner':
+      return index.getPartnerIds(personId).length > 0
+        ? []
+        : checklistIds.filter((id) => isLikelyChild(index, id, [personId]));
+    default:
+      return checklistIds;
+  }
+}
+
 /** Preselects the answers that fit most families. */
 export function getRoleDefaults(index: Index, personId: string, role: RelativeRole): RoleDefaults {
-  const { secondParentIds, checklistIds } = findLinkCandidates(index, personId, role);
-  const partnerRelations = index.getPartnerRelations(personId);
-  const currentPartnerIds = partnerRelations
+  const { secondParentIds } = findLinkCandidates(index, personId, role);
+  const currentPartnerIds = index
+    .getPartnerRelations(personId)
     .filter(({ qualifier }) => qualifier !== 'divorced')
     .map((relation) => getOtherPersonId(relation, personId));
 
   const likelyParentIds = role === 'child' ? currentPartnerIds : secondParentIds;
-  const isLaterPartner = role === 'partner' && partnerRelations.length > 0;
   return {
     role,
     secondParentId: likelyParentIds.length === 1 ? likelyParentIds[0] : NO_PERSON,
-    checkedIds: isLaterPartner ? [] : checklistIds,
+    checkedIds: listLikelyCheckedIds(index, personId, role),
   };
 }
 
