@@ -92,3 +92,24 @@ def test_unmuting_sends_the_reminder_of_the_same_day(context, smtp_sink, owner, 
     send_reminders(context)
 
     assert list_subjects(smtp_sink, owner) == ["Today: Picnic"]
+
+
+def test_undoing_a_divorce_sends_the_reminder_of_the_same_day(
+    context, smtp_sink, owner, circle_path
+):
+    relation = owner.post_json(
+        f"{circle_path}/relations",
+        from_person=owner.create_person(circle_path, "Helen")["id"],
+        to_person=owner.create_person(circle_path, "David")["id"],
+        type="partner",
+        qualifier="divorced",
+    )
+    rule = {"month": 1, "day": 11}
+    create_event(owner, circle_path, kind="anniversary", relation_id=relation["id"], rule=rule)
+    send_reminders(context)
+
+    path = f"{circle_path}/relations/{relation['id']}"
+    owner.patch(path, json={"qualifier": "married"}).raise_for_status()
+    send_reminders(context)
+
+    assert list_subjects(smtp_sink, owner) == ["Today: Picnic"]
