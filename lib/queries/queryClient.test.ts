@@ -41,8 +41,11 @@ it('stores nothing for a query that opts out', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('stores no entry that Android could not read back', async () => {
+it('restores a query that is larger than one storage entry', async () => {
   await fetchStory({ body: 'я'.repeat(1_100_000) });
+  queryClient.clear();
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  await fetchStory(offlineFailure);
+
+  expect(queryClient.getQueryData(storyKey)).toHaveProperty('body.length', 1_100_000);
 });

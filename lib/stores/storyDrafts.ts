@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { onSignOut } from '@/lib/session/sessionStore';
+import { chunkedStorage } from '@/services/chunkedStorage';
 import type { LocalFile } from '@/services/device/fileUploader';
 import type { PhotoPicker } from '@/services/device/photoPicker';
 import type { FormPhoto, StoryFormValues } from '@/utils/storyForm';
@@ -30,7 +30,7 @@ type StoryDraftsState = { drafts: Record<string, StoryDraft> };
 export const useStoryDraftsStore = create<StoryDraftsState>()(
   persist(() => ({ drafts: {} }), {
     name: 'rowan.storyDrafts',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => chunkedStorage),
   }),
 );
 

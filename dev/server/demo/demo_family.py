@@ -98,6 +98,8 @@ class DemoStory(_DemoModel):
     written_days_ago: int
     # The Ask-in-time question that the story answers for its first person.
     question_id: str | None = None
+    # A scene of illustrations.py.
+    illustration: str | None = None
 
 
 class DemoFamily(_DemoModel):

@@ -1,15 +1,18 @@
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+from io import BytesIO
 
 from dateutil.relativedelta import relativedelta
 
 from dev.server.demo.demo_family import DemoFamily
+from dev.server.demo.illustrations import draw_illustration
 from rowan.authorization import Viewer
 from rowan.context import AppContext
 from rowan.domain.enums import StoryVisibility
 from rowan.domain.send_time import SEND_TIME
 from rowan.schemas.stories import StoryCreate
 from rowan.services.newsletters.building import build_newsletter
+from rowan.services.photos import upload_photo
 from rowan.services.stories import create_story
 
 NEWSLETTER_COUNT = 4
@@ -19,6 +22,10 @@ def create_stories(context: AppContext, family: DemoFamily, viewers: dict[str, V
     for story in family.stories:
         author = viewers[story.author]
         person_ids = [family.get_id(key) for key in story.people]
+        photo_ids = []
+        if story.illustration is not None:
+            file = BytesIO(draw_illustration(story.illustration))
+            photo_ids.append(upload_photo(context, author, file).id)
         payload = StoryCreate(
             id=family.get_id(story.title),
             title=story.title,
@@ -28,6 +35,7 @@ def create_stories(context: AppContext, family: DemoFamily, viewers: dict[str, V
             visibility=StoryVisibility.PRIVATE if story.viewers else StoryVisibility.CIRCLE,
             person_ids=person_ids,
             viewer_ids=[viewers[key].user.id for key in story.viewers],
+            photo_ids=photo_ids,
             question_id=story.question_id,
             question_person_id=person_ids[0] if story.question_id else None,
         )
