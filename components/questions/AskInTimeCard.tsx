@@ -9,10 +9,11 @@ import { joinDetails } from '@/utils/text';
 import { QuestionCard } from './QuestionCard';
 import { useElderPeople, type Elder } from './useElderPeople';
 
-/** The elder with the fewest closed questions, so that each skip or answer rotates the card. */
+/** The elder with the fewest closed questions, so that the card rotates. The user wins a tie. */
 function findNextElder(elders: Elder[]): Elder | undefined {
   const minClosedCount = Math.min(...elders.map((elder) => elder.closed_count));
-  return elders.find((elder) => elder.closed_count === minClosedCount);
+  const candidates = elders.filter((elder) => elder.closed_count === minClosedCount);
+  return candidates.find((elder) => elder.person.is_me) ?? candidates[0];
 }
 
 /** One suggested question under a section header. Renders nothing when there is none. */

@@ -79,7 +79,12 @@ it('retries after a failure', async () => {
 
 it('reopens a draft with its question', async () => {
   const target = { circleId: 'circle-1', personId: 'rose', questionId: 'kitchen' };
-  saveStoryDraft({ target, recordId: 'draft', values: toStoryFormValues({ title: 'Smells' }) });
+  saveStoryDraft({
+    target,
+    recordId: 'draft',
+    isAuthor: true,
+    values: toStoryFormValues({ title: 'Smells' }),
+  });
   const { getUrl } = renderChronicle(createStoryPage([]));
 
   fireEvent.press(await screen.findByRole('button', { name: /^Smells/ }));

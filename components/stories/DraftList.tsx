@@ -6,11 +6,11 @@ import { useTranslation } from '@/lib/i18n';
 import { useActiveCircle } from '@/lib/session/activeCircle';
 import { getDraftKey, useStoryDraftsStore, type DraftTarget } from '@/lib/stores/storyDrafts';
 
-function openEditor({ storyId, personId, questionId }: DraftTarget): void {
+function openEditor({ storyId, personId, questionId, deletedStoryId }: DraftTarget): void {
   if (storyId) {
     router.push(`/story/${storyId}/edit`);
   } else {
-    router.push({ pathname: '/story/new', params: { personId, questionId } });
+    router.push({ pathname: '/story/new', params: { personId, questionId, deletedStoryId } });
   }
 }
 

@@ -9,12 +9,14 @@ export type NewStoryParams = {
   /** The person to tag. With `questionId`, also the person who was asked. */
   personId?: string;
   questionId?: string;
+  deletedStoryId?: string;
   title?: string;
 };
 
 export function NewStoryScreen({
   personId,
   questionId,
+  deletedStoryId,
   title,
 }: NewStoryParams): ReactElement | null {
   const { id: circleId } = useActiveCircle();
@@ -23,7 +25,7 @@ export function NewStoryScreen({
   }
   return (
     <StoryForm
-      target={{ circleId, personId, questionId }}
+      target={{ circleId, personId, questionId, deletedStoryId }}
       defaults={{ title, person_ids: personId ? [personId] : [] }}
     />
   );

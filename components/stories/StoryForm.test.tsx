@@ -247,7 +247,7 @@ it('drops the tag of a person who has been deleted', async () => {
 it('saves a resumed edit against the version that it started from', async () => {
   const target = { circleId: 'circle-1', storyId: 'pie' };
   const values = toStoryFormValues({ title: 'My title' });
-  saveStoryDraft({ target, recordId: 'pie', baseVersion: 1, values });
+  saveStoryDraft({ target, recordId: 'pie', baseVersion: 1, isAuthor: true, values });
   const { api } = await renderEditor(<EditStoryScreen storyId="pie" />, {
     [READ]: createTestStory({ version: 3 }),
     [UPDATE]: createApiFailure(409, 'stale_version'),

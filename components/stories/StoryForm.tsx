@@ -12,11 +12,12 @@ import {
   Text,
   useLeaveGuard,
 } from '@/components/ui';
+import { useDeviceServices } from '@/lib/deviceServices';
 import { useTranslation } from '@/lib/i18n';
 import type { UploadProgress } from '@/lib/queries/photos';
 import type { Story } from '@/lib/queries/stories';
 import { useSaveStory } from '@/lib/queries/useSaveStory';
-import { getStoryDraft, type DraftTarget } from '@/lib/stores/storyDrafts';
+import { resumeStoryDraft, type DraftTarget } from '@/lib/stores/storyDrafts';
 import { createStorySchema, toStoryFormValues, type StoryInput } from '@/utils/storyForm';
 
 import { LeaveDraftSheet } from './LeaveDraftSheet';
@@ -46,7 +47,9 @@ type StoryFormProps = {
 /** Mount it only after the drafts have been restored from storage. */
 export function StoryForm({ target, story, defaults = {} }: StoryFormProps): ReactElement {
   const { t } = useTranslation();
-  const [resumedDraft] = useState(() => getStoryDraft(target));
+  const { photoPicker } = useDeviceServices();
+  const isAuthor = story?.is_mine ?? true;
+  const [resumedDraft] = useState(() => resumeStoryDraft(target, photoPicker));
   const [base, setBase] = useState(() => ({
     unchangedValues: toStoryFormValues(story ?? defaults),
     baseVersion: resumedDraft?.baseVersion ?? story?.version,
@@ -60,7 +63,7 @@ export function StoryForm({ target, story, defaults = {} }: StoryFormProps): Rea
     story,
     resumedDraft,
   });
-  const { hasDraft, deleteDraft } = useDraftAutosave(form, { target, recordId, ...base });
+  const { hasDraft, deleteDraft } = useDraftAutosave(form, { target, recordId, isAuthor, ...base });
   const leaveGuard = useLeaveGuard(hasDraft);
 
   function handleSaved(saved: Story): void {
@@ -99,7 +102,8 @@ export function StoryForm({ target, story, defaults = {} }: StoryFormProps): Rea
       <View className="gap-5" style={{ pointerEvents: isPending ? 'none' : 'auto' }}>
         <StoryFormFields
           form={form}
-          isAuthor={story?.is_mine ?? true}
+          isAuthor={isAuthor}
+          isAnswer={target.questionId !== undefined}
           refusedUri={upload.refusedUri}
         />
       </View>

@@ -52,11 +52,18 @@ function VisibilityFields({ form: { control } }: { form: StoryFormApi }): ReactE
   );
 }
 
-type StoryFormFieldsProps = { form: StoryFormApi; isAuthor: boolean; refusedUri: string | null };
+type StoryFormFieldsProps = {
+  form: StoryFormApi;
+  isAuthor: boolean;
+  /** The title is an Ask-in-time question, which must be readable in full while answering. */
+  isAnswer: boolean;
+  refusedUri: string | null;
+};
 
 export function StoryFormFields({
   form,
   isAuthor,
+  isAnswer,
   refusedUri,
 }: StoryFormFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +75,8 @@ export function StoryFormFields({
         name="title"
         label={t('stories.form.title')}
         placeholder={t('stories.form.titlePlaceholder')}
+        multiline={isAnswer}
+        inputClassName={isAnswer ? 'min-h-[104px]' : undefined}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('body')}
@@ -75,7 +84,7 @@ export function StoryFormFields({
       <FormTextField
         control={control}
         name="body"
-        label={t('stories.form.body')}
+        label={t(isAnswer ? 'stories.form.answer' : 'stories.form.body')}
         placeholder={t('stories.form.bodyPlaceholder')}
         multiline
         // The field grows with its text, and the form scrolls.

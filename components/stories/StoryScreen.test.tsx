@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { newslettersKey } from '@/lib/queries/newsletters';
 import { persister } from '@/lib/queries/persister';
 import { queryClient } from '@/lib/queries/queryClient';
 import { findStoryInFeeds, storyFeedsKey } from '@/lib/queries/storyCache';
@@ -41,6 +42,19 @@ it('evicts a story that answers 404 from memory and storage', async () => {
   expect(findStoryInFeeds('circle-1', 'pie')).toBeUndefined();
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(entries)).not.toContain('paragraph');
+});
+
+it('evicts the cached newsletters when a story answers 404', async () => {
+  const queryKey = newslettersKey('circle-1');
+  queryClient.setQueryData(queryKey, [{ latest_story_title: 'The Sunday apple pie' }]);
+  await persister.persistQueryByKey(queryKey, queryClient);
+
+  renderStory({ [READ]: createApiFailure(404, 'not_found') });
+
+  await screen.findByText('This story is not here');
+  expect(queryClient.getQueryData(queryKey)).toBeUndefined();
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain('apple pie');
 });
 
 it('credits the story of a deleted account to a former member', async () => {

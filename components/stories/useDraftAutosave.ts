@@ -19,7 +19,7 @@ type DraftAutosave = { hasDraft: boolean; deleteDraft: () => void };
 /** Stores the form on each change. A form that equals `unchangedValues` has no draft. */
 export function useDraftAutosave(
   form: StoryFormApi,
-  { target, recordId, baseVersion, unchangedValues }: AutosaveOptions,
+  { target, recordId, baseVersion, isAuthor, unchangedValues }: AutosaveOptions,
 ): DraftAutosave {
   const { photoPicker } = useDeviceServices();
   const hasDraft = useStoryDraftsStore(({ drafts }) => getDraftKey(target) in drafts);
@@ -34,11 +34,11 @@ export function useDraftAutosave(
           deleteStoryDraft(target, photoPicker);
         } else {
           // A copy, because react-hook-form mutates `values`.
-          saveStoryDraft({ target, recordId, baseVersion, values: JSON.parse(json) });
+          saveStoryDraft({ target, recordId, baseVersion, isAuthor, values: JSON.parse(json) });
         }
       },
     });
-  }, [form, target, recordId, baseVersion, unchangedValues, photoPicker]);
+  }, [form, target, recordId, baseVersion, isAuthor, unchangedValues, photoPicker]);
 
   return { hasDraft, deleteDraft: () => deleteStoryDraft(target, photoPicker) };
 }

@@ -26,7 +26,7 @@ test('a question becomes a story and does not return', async ({ page, createUser
 
   await page.getByRole('button', { name: 'Turn into story' }).first().click();
   await expect(page.getByRole('textbox', { name: 'What is it called?' })).toHaveValue(question);
-  await page.getByRole('textbox', { name: 'What happened?' }).fill('She remembers it well.');
+  await page.getByRole('textbox', { name: 'What is the answer?' }).fill('She remembers it well.');
   await page.getByRole('button', { name: 'Save story' }).click();
   await expect(page.getByText('Story saved')).toBeVisible();
   await page.goto('/ask-in-time');

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { createCircle, expect, joinCircle, test } from '../support';
 import { drawPhoto, pickPhotos } from '../support/photos';
 
@@ -183,4 +185,54 @@ test("a person's stories lead to the filtered Chronicle", async ({ page, createU
   await page.getByRole('button', { name: 'Stop filtering by Rose' }).click();
 
   await expect(page.getByRole('button', { name: /^Untagged/ })).toBeVisible();
+});
+
+test("the author's unsaved edit outlives the story's deletion", async ({
+  page,
+  createUser,
+  openApp,
+}) => {
+  const [owner, author] = [await createUser(), await createUser()];
+  const circleId = await createCircle(owner);
+  await joinCircle(owner, circleId, author);
+  const story = await author.api.post(`/circles/${circleId}/stories`, STORY);
+  await openApp({ user: author, circleId, path: `/story/${story.id}/edit` });
+  await page.getByLabel('What happened?').fill('An hour of typing.');
+  await owner.api.delete(`/circles/${circleId}/stories/${story.id}`);
+  await page.reload();
+  await expect(page.getByText('This story is not here')).toBeVisible();
+
+  await page.goto('/chronicle');
+  await page.getByRole('button', { name: /^Apple pie.*Draft/ }).click();
+  await page.getByRole('button', { name: 'Save story' }).click();
+
+  await expect(page.getByText('Story saved')).toBeVisible();
+  expect(await author.api.get(`/circles/${circleId}/stories`)).toMatchObject({
+    items: [{ body: 'An hour of typing.' }],
+  });
+});
+
+test("a private story's photo is in its author's ZIP export", async ({
+  page,
+  t,
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  const circleId = await createCircle(user);
+  await openApp({ user, circleId, path: '/story/new' });
+  await page.getByLabel('What is it called?').fill('The lake');
+  await pickPhotos(page, t, 'Add photos', [await drawPhoto(page, 20)]);
+  await page.getByRole('radio', { name: /^Private/ }).click();
+  await page.getByRole('button', { name: 'Save story' }).click();
+  await expect(page.getByText('Story saved')).toBeVisible();
+
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Export my data/ }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Everything, with photos/ }).click();
+
+  // A ZIP file stores its entries' names uncompressed.
+  const archive = await readFile(await (await download).path(), 'latin1');
+  expect(archive).toMatch(/photos\/[\da-f-]{36}\.jpg/);
 });

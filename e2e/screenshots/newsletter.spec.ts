@@ -11,6 +11,13 @@ test('Ask in time', async ({ page, t, demo, openApp, capture }) => {
   ).toBeVisible();
   await capture('ask-in-time');
 
+  await page
+    .getByRole('button', { name: t('questions.turnIntoStory') })
+    .first()
+    .click();
+  await expect(page.getByLabel(t('stories.form.answer'))).toBeVisible();
+  await capture('ask-in-time-answer');
+
   await openApp({ ...demo, path: '/chronicle' });
   await expect(
     page.getByRole('button', { name: t('questions.moreQuestions'), exact: true }),
@@ -87,3 +94,36 @@ test('the newsletter e-mail', async ({ page, server, demo, capture }) => {
   await page.setContent(email.html);
   await capture('newsletter-email', { height: 2600 });
 });
+
+const SCREENS = [
+  { name: 'ask-in-time', url: /\/api\/circles\/.+\/elders/, text: 'questions.turnIntoStory' },
+  { name: 'newsletters', url: /\/api\/circles\/.+\/newsletters/, text: 'newsletters.readIssue' },
+] as const;
+
+for (const { name, url, text } of SCREENS) {
+  test(`${name} offline, loading and failed`, async ({
+    page,
+    context,
+    t,
+    demo,
+    openApp,
+    capture,
+  }) => {
+    await openApp({ ...demo, path: `/${name}` });
+    await expect(page.getByText(t(text)).filter({ visible: true }).first()).toBeVisible();
+    await context.setOffline(true);
+    await expect(page.getByText(t('ui.offlineBanner')).filter({ visible: true })).toBeVisible();
+    await capture(`${name}-offline`);
+    await context.setOffline(false);
+
+    await page.route(url, () => undefined);
+    await openApp({ ...demo, path: `/${name}` });
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture(`${name}-loading`);
+
+    await page.route(url, (route) => route.fulfill({ status: 500 }));
+    await openApp({ ...demo, path: `/${name}` });
+    await expect(page.getByText(t('ui.errorTitle'))).toBeVisible();
+    await capture(`${name}-error`);
+  });
+}

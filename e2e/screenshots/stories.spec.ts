@@ -120,3 +120,17 @@ test('a loading and a failed Chronicle', async ({ page, t, demo, openApp, captur
   await expect(page.getByText(t('ui.errorTitle'))).toBeVisible();
   await capture('chronicle-error');
 });
+
+test('the Chronicle and a story offline', async ({ page, context, t, demo, openApp, capture }) => {
+  const { items } = await demo.user.api.get<StoryPage>(`/circles/${demo.circleId}/stories`);
+  await openApp({ ...demo, path: '/chronicle' });
+  const card = page.getByRole('button', { name: items[0].title });
+  await expect(card.locator('img').first()).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText(t('ui.offlineBanner')).filter({ visible: true })).toBeVisible();
+  await capture('chronicle-offline');
+
+  await card.click();
+  await expect(page.getByText(t('stories.page.people'))).toBeVisible();
+  await capture('story-offline');
+});

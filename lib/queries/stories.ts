@@ -8,7 +8,7 @@ import {
 import { useDeviceServices } from '@/lib/deviceServices';
 import { getErrorStatus } from '@/lib/errors';
 import { useActiveCircle } from '@/lib/session/activeCircle';
-import { deleteStoryDraft } from '@/lib/stores/storyDrafts';
+import { deleteStoryDraft, evictStoryDraft } from '@/lib/stores/storyDrafts';
 import {
   deleteStory,
   getStory,
@@ -21,6 +21,7 @@ import {
 import { persister } from './persister';
 import {
   cacheStory,
+  evictNewsletters,
   findStoryInFeeds,
   getStoryDependentKeys,
   removeStoryFromFeeds,
@@ -66,8 +67,9 @@ export function useStory(storyId: string): UseQueryResult<Story> {
         return (await getStory({ path: { circle_id: circleId, story_id: storyId } })).data;
       } catch (error) {
         if (getErrorStatus(error) === 404) {
-          deleteStoryDraft({ circleId, storyId }, photoPicker);
+          evictStoryDraft({ circleId, storyId }, photoPicker);
           await removeStoryFromFeeds(circleId, storyId);
+          await evictNewsletters(circleId);
         }
         throw error;
       }

@@ -4,7 +4,7 @@ import type { StoryPage, StoryRead } from '@/services/api';
 
 import { newslettersKey } from './newsletters';
 import { persister } from './persister';
-import { queryClient } from './queryClient';
+import { evictQueries, queryClient } from './queryClient';
 import { questionsKey } from './questions';
 
 export type StoryFeed = InfiniteData<StoryPage, unknown>;
@@ -61,4 +61,11 @@ export async function removeStoryFromFeeds(circleId: string, storyId: string): P
     predicate: (query) => query.state.data !== undefined && query.meta?.isPersisted !== false,
   });
   await Promise.all(feedsToStore.map(persister.persistQuery));
+}
+
+/** Cached issues hold titles and excerpts of stories that may since have become private. */
+export async function evictNewsletters(circleId: string): Promise<void> {
+  const queryKey = newslettersKey(circleId);
+  await evictQueries(queryKey);
+  void queryClient.invalidateQueries({ queryKey });
 }

@@ -55,3 +55,12 @@ def test_demo_data_has_four_newsletters_on_edge_dates(open_demo_circle):
     user, circle_path = open_demo_circle("olga@example.com")
 
     assert len(user.get_json(f"{circle_path}/newsletters")) == 4
+
+
+def test_demo_story_has_a_readable_photo(open_demo_circle):
+    user, circle_path = open_demo_circle("anna@example.com")
+    [photo] = user.get_json(f"{circle_path}/stories")["items"][0]["photos"]
+
+    response = user.get(f"{circle_path}/photos/{photo['id']}")
+
+    assert response.headers["Content-Type"] == "image/jpeg"

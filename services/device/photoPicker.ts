@@ -24,6 +24,8 @@ export type PhotoResult = { status: 'picked'; photos: LocalFile[] } | { status: 
 export interface PhotoPicker {
   /** The returned files are the app's own copies, and survive a restart until they are deleted. */
   pickPhotos(request: PhotoRequest): Promise<PhotoResult>;
+  /** Returns a picked photo with its current URI. iOS moves the app's files on each update. */
+  resolvePhoto(photo: LocalFile): LocalFile;
   deletePhoto(photo: LocalFile): void;
   deleteAllPhotos(): void;
 }
@@ -74,8 +76,12 @@ export const nativePhotoPicker: PhotoPicker = {
     return { status: 'picked', photos: await Promise.all(acceptedAssets.map(storeAsset)) };
   },
 
-  deletePhoto({ uri }) {
-    deleteIfExists(new File(uri));
+  resolvePhoto(photo) {
+    return { ...photo, uri: new File(getPhotoDirectory(), photo.name).uri };
+  },
+
+  deletePhoto({ name }) {
+    deleteIfExists(new File(getPhotoDirectory(), name));
   },
 
   deleteAllPhotos() {

@@ -12,6 +12,7 @@ export function createFakePhotoPicker(): jest.Mocked<PhotoPicker> {
         photos: [{ uri: `file:///${name}`, name, mimeType: 'image/jpeg' }],
       };
     }),
+    resolvePhoto: jest.fn((photo) => photo),
     deletePhoto: jest.fn(),
     deleteAllPhotos: jest.fn(),
   };

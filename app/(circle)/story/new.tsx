@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { NewStoryScreen, type NewStoryParams } from '@/components/stories/NewStoryScreen';
 
 export default function NewStoryRoute(): ReactElement {
-  const { personId, questionId, title } = useLocalSearchParams<NewStoryParams>();
-  return <NewStoryScreen personId={personId} questionId={questionId} title={title} />;
+  const params = useLocalSearchParams<NewStoryParams>();
+  return <NewStoryScreen {...params} />;
 }

@@ -65,6 +65,7 @@ export const stories = {
     titlePlaceholder: 'The Sunday apple pie',
     titleRequired: 'Give your story a title.',
     body: 'What happened?',
+    answer: 'What is the answer?',
     bodyPlaceholder: 'Tell it the way you would at the table…',
     tooLong: 'Use at most %{limit} characters. Now: %{length}.',
     kind: 'What kind of story?',

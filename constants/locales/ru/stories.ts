@@ -68,6 +68,7 @@ export const stories: RussianCatalog<typeof english> = {
     titlePlaceholder: 'Воскресный пирог',
     titleRequired: 'Дайте истории название.',
     body: 'Как это было?',
+    answer: 'Запишите ответ',
     bodyPlaceholder: 'Расскажите так, как рассказали бы за столом…',
     tooLong: 'Не больше %{limit} знаков. Сейчас: %{length}.',
     kind: 'Что это за история?',

@@ -9,6 +9,8 @@ export const browserPhotoPicker: PhotoPicker = {
     return { status: 'picked', photos: files.slice(0, maxCount).map(toLocalFile) };
   },
 
+  resolvePhoto: (photo) => photo,
+
   deletePhoto({ uri }) {
     URL.revokeObjectURL(uri);
   },

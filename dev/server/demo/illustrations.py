@@ -40,14 +40,17 @@ def _draw_plate(draw: ImageDraw, cloth: str, stripe: str) -> None:
 def _draw_pie(draw: ImageDraw) -> None:
     _draw_plate(draw, "#FFE8DA", "#F8D3BE")
     draw.circle((1000, 700), 390, "#A9622F")
-    for offset in range(-280, 281, 140):
-        half_length = math.sqrt(390**2 - offset**2)
-        draw.line((1000 + offset, 700 - half_length, 1000 + offset, 700 + half_length), "#DFA55B", 70)
-    for offset in range(-280, 281, 140):
-        half_length = math.sqrt(390**2 - offset**2)
-        draw.line((1000 - half_length, 700 + offset, 1000 + half_length, 700 + offset), "#EDBD78", 70)
+    strips = [(offset, math.sqrt(390**2 - offset**2)) for offset in range(-280, 281, 140)]
+    for x, reach in strips:
+        draw.line((1000 + x, 700 - reach, 1000 + x, 700 + reach), "#DFA55B", 70)
+    for y, reach in strips:
+        draw.line((1000 - reach, 700 + y, 1000 + reach, 700 + y), "#EDBD78", 70)
     for index in range(30):
         draw.circle(_get_circle_point(1000, 700, 385, index / 30), 50, "#E5B068", "#CF934A", 6)
+
+
+def _draw_apple_pie(draw: ImageDraw) -> None:
+    _draw_pie(draw)
     for x, y in [(290, 480), (380, 860), (1700, 830)]:
         draw.circle((x, y), 115, _RED)
         draw.circle((x - 45, y - 35), 22, "#DB8077")
@@ -90,14 +93,19 @@ def _draw_snow(draw: ImageDraw) -> None:
     for x, y in [(260, 620), (480, 700), (1560, 660), (1780, 720)]:
         for top in range(y, y + 240, 80):
             half_width = 80 + (top - y) // 3
-            draw.polygon([(x, top), (x - half_width, top + 200), (x + half_width, top + 200)], _GREEN)
+            draw.polygon(
+                [(x, top), (x - half_width, top + 200), (x + half_width, top + 200)], _GREEN
+            )
     random = Random(0)
     for _ in range(160):
-        draw.circle((random.randrange(WIDTH), random.randrange(1000)), random.randint(5, 11), _CREAM)
+        draw.circle(
+            (random.randrange(WIDTH), random.randrange(1000)), random.randint(5, 11), _CREAM
+        )
 
 
 _SCENES: dict[str, Callable[[ImageDraw], None]] = {
     "pie": _draw_pie,
+    "apple_pie": _draw_apple_pie,
     "dumplings": _draw_dumplings,
     "bicycle": _draw_bicycle,
     "snow": _draw_snow,

@@ -24,9 +24,8 @@ def author(add_member):
     return add_member("author")
 
 
-@pytest.fixture
-def private_stories(author, contributor, circle_path, people):
-    """A live story and a deleted one. `contributor` is their only viewer."""
+def create_private_stories(author, contributor, circle_path, people):
+    """Create a live story and a deleted one. `contributor` is their only viewer."""
     stories = [
         create_story(
             author,
@@ -44,6 +43,11 @@ def private_stories(author, contributor, circle_path, people):
     ]
     author.delete(f"{circle_path}/stories/{stories[1]['id']}").raise_for_status()
     return stories
+
+
+@pytest.fixture
+def private_stories(author, contributor, circle_path, people):
+    return create_private_stories(author, contributor, circle_path, people)
 
 
 @pytest.fixture
@@ -99,6 +103,23 @@ def test_no_route_reveals_a_private_story_to_a_member_who_is_not_a_viewer(
 
     assert list_revealing_routes(responses, private_stories) == set()
     assert {response.status_code for response in responses.values()} <= {200, 400, 403, 404, 422}
+
+
+def test_a_private_story_changes_no_count_or_other_response_for_the_owner(
+    owner, author, contributor, circle_path, people, context, fetch_all_routes
+):
+    public_story = create_story(author, circle_path, photo_ids=[upload_photo(author, circle_path)])
+    run_newsletter_job(context)
+    responses_before = fetch_all_routes(owner, public_story)
+
+    create_private_stories(author, contributor, circle_path, people)
+
+    changed_routes = [
+        route
+        for route, response in fetch_all_routes(owner, public_story).items()
+        if read_content(response) != read_content(responses_before[route])
+    ]
+    assert changed_routes == []
 
 
 def test_the_same_scan_finds_the_story_for_its_viewer(
