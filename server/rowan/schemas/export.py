@@ -19,6 +19,7 @@ from rowan.domain.enums import (
     StoryKind,
     StoryVisibility,
 )
+from rowan.domain.questions import QuestionStatus
 from rowan.schemas.base import ResponseSchema
 from rowan.schemas.members import MemberRead
 from rowan.schemas.rules import RuleFields
@@ -95,6 +96,21 @@ class ExportedStory(_ExportedRecord):
     photo_ids: list[UUID] = Field(default_factory=list)
 
 
+class ExportedQuestion(ResponseSchema):
+    person_id: UUID
+    question_id: str
+    text: str
+    status: QuestionStatus
+    story_id: UUID | None
+
+
+class ExportedNewsletter(ResponseSchema):
+    id: UUID
+    month: str = Field(description="YYYY-MM")
+    birthday_event_ids: list[UUID]
+    story_ids: list[UUID]
+
+
 class ExportedCircle(ResponseSchema):
     id: UUID
     name: str
@@ -107,6 +123,8 @@ class ExportedCircle(ResponseSchema):
     relations: list[ExportedRelation]
     dates: list[ExportedDateEvent]
     stories: list[ExportedStory]
+    questions: list[ExportedQuestion]
+    newsletters: list[ExportedNewsletter]
 
 
 class UserExport(ResponseSchema):

@@ -49,3 +49,12 @@ def test_only_circle_visible_stories_remain_in_the_database(editor, circle_path,
     )
     with context.database.begin_read() as session:
         assert session.execute(all_stories).all() == [("Shared", None)]
+
+
+def test_private_story_in_a_former_circle_is_deleted(owner, editor, circle_path):
+    create_story(editor, circle_path, visibility="private", viewer_ids=[owner.id])
+    editor.delete(f"{circle_path}/members/{editor.id}")
+
+    editor.delete("/me")
+
+    assert owner.get_json(f"{circle_path}/stories")["items"] == []
