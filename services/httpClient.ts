@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { isAxiosError } from 'axios';
 import Constants from 'expo-constants';
 
 import { addEtagInterceptors } from './etagCache';
@@ -19,6 +19,12 @@ export function getAuthorizationHeaders(): Record<string, string> {
   return sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
 }
 
+/** A response can arrive after the session that sent its request has ended. */
+export function isCurrentSessionError(error: unknown): boolean {
+  const authorization = isAxiosError(error) && error.config?.headers.Authorization;
+  return sessionToken !== null && authorization === getAuthorizationHeaders().Authorization;
+}
+
 /** Carries every request of the generated client in services/api. */
 export const httpClient = axios.create({
   baseURL: apiUrl,
@@ -28,7 +34,8 @@ export const httpClient = axios.create({
 });
 
 httpClient.interceptors.request.use((config) => {
-  config.headers.set(getAuthorizationHeaders());
+  // `false` keeps a header that the request has set itself.
+  config.headers.set(getAuthorizationHeaders(), false);
   return config;
 });
 

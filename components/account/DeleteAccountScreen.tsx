@@ -14,30 +14,19 @@ import {
 import { useTranslation } from '@/lib/i18n';
 import { useDeleteAccount } from '@/lib/queries/account';
 import { refreshCircles, useCircles } from '@/lib/queries/circles';
-import { useOpenCircle } from '@/lib/session/useOpenCircle';
 import type { CircleRead } from '@/services/api';
 
 import { ExportOptions } from './ExportOptions';
+import { OwnedCircleCard } from './OwnedCircleCard';
 
 function OwnedCircles({ circles }: { circles: CircleRead[] }): ReactElement {
   const { t } = useTranslation();
-  const openCircle = useOpenCircle();
   return (
     <Section title={t('account.deletion.ownedTitle')} variant="label">
       <Text className="px-1 text-text-muted">{t('account.deletion.ownedMessage')}</Text>
-      <ListCard>
-        {circles.map((circle) => (
-          <ListRow
-            key={circle.id}
-            icon="key-outline"
-            tint="birthday"
-            title={circle.name}
-            titleVariant="name"
-            subtitle={t('account.deletion.ownedHint')}
-            onPress={() => openCircle(circle.id, '/circle-settings')}
-          />
-        ))}
-      </ListCard>
+      {circles.map((circle) => (
+        <OwnedCircleCard key={circle.id} circle={circle} />
+      ))}
     </Section>
   );
 }

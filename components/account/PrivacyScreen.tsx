@@ -3,19 +3,22 @@ import { View } from 'react-native';
 
 import { Card, IconCircle, Screen, ScreenHeader, Section, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+import { useIsSignedIn } from '@/lib/session/sessionStore';
 
 import { ExportOptions } from './ExportOptions';
 
 const TOPICS = [
   { key: 'circle', icon: 'people-outline', tint: 'event' },
   { key: 'stories', icon: 'lock-closed-outline', tint: 'birthday' },
+  { key: 'profile', icon: 'person-outline', tint: 'neutral' },
   { key: 'server', icon: 'server-outline', tint: 'holiday' },
   { key: 'messages', icon: 'mail-outline', tint: 'anniversary' },
-  { key: 'control', icon: 'download-outline', tint: 'neutral' },
+  { key: 'control', icon: 'download-outline', tint: 'event' },
 ] as const;
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
   return (
     <Screen header={<ScreenHeader title={t('account.privacy.title')} />}>
       <Card tint="event" className="gap-1 p-5">
@@ -33,9 +36,11 @@ export function PrivacyScreen(): ReactElement {
           <Text className="text-text-muted">{t(`account.privacy.${key}.text`)}</Text>
         </Card>
       ))}
-      <Section title={t('account.export.title')} variant="label">
-        <ExportOptions />
-      </Section>
+      {isSignedIn && (
+        <Section title={t('account.export.title')} variant="label">
+          <ExportOptions />
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -19,7 +19,9 @@ it('verifies the code at its sixth digit and stores the token', async () => {
 
   enterCode('012345');
 
-  await waitFor(async () => expect(await deviceServices.tokenStorage.readToken()).toBe('token-1'));
+  await waitFor(async () =>
+    expect(await deviceServices.tokenStorage.readToken('token')).toBe('token-1'),
+  );
   expect(api.getRequests('POST /auth/verify')[0].body).toEqual({
     email: 'anna@example.com',
     code: '012345',

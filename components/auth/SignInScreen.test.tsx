@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { clearSentCode, useSentCodeStore } from '@/lib/stores/sentCode';
 import { createApiFailure, offlineFailure, renderScreen } from '@/test-support';
 
 import { SignInScreen } from './SignInScreen';
+
+beforeEach(clearSentCode);
 
 function submitEmail(email: string) {
   fireEvent.changeText(screen.getByLabelText('Your e-mail'), email);
@@ -46,4 +49,15 @@ it('shows a field error from the server at the field', async () => {
   submitEmail('anna@example.test');
 
   expect(await screen.findByText('Please check this.')).toBeOnTheScreen();
+});
+
+it('does not offer to enter a code that has expired', () => {
+  useSentCodeStore.setState({
+    email: 'anna@example.com',
+    expiresAt: Date.parse('2027-01-11T11:59Z'),
+  });
+
+  renderScreen(<SignInScreen />, { now: '2027-01-11T12:00Z' });
+
+  expect(screen.queryByRole('button', { name: 'Enter the code' })).toBeNull();
 });

@@ -7,10 +7,20 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
-import { Button, FormTextField, Icon, Logo, Screen, Text } from '@/components/ui';
-import { getErrorStatus } from '@/lib/errors';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  Icon,
+  Logo,
+  Screen,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useRequestSignInCode } from '@/lib/queries/auth';
+import { usePendingInviteStore } from '@/lib/stores/pendingInvite';
+import { useSentCodeStore } from '@/lib/stores/sentCode';
 
 /** Keeps the submit button, which is under the field, above the keyboard. */
 const KEYBOARD_OFFSET = 110;
@@ -19,10 +29,44 @@ function openCodeScreen(email: string): void {
   router.push({ pathname: '/sign-in-code', params: { email } });
 }
 
+/** Leads back to code entry, because asking again would invalidate the code that the user has. */
+function SentCodeBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { email, expiresAt } = useSentCodeStore();
+  const [mountTime] = useState(Date.now);
+  if (!email || expiresAt <= mountTime) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="mail-outline"
+      tint="event"
+      message={t('auth.codeAlreadySent', { email })}
+      action={{ label: t('auth.enterCode'), onPress: () => openCodeScreen(email) }}
+      className="mb-4"
+    />
+  );
+}
+
+function InviteEntry(): ReactElement {
+  const { t } = useTranslation();
+  const hasPendingInvite = usePendingInviteStore((state) => state.token !== null);
+  if (hasPendingInvite) {
+    return <Banner icon="link-outline" message={t('auth.inviteSaved')} className="mt-4" />;
+  }
+  return (
+    <Button
+      label={t('auth.haveInvite')}
+      variant="text"
+      onPress={() => router.push('/join')}
+      className="mt-1"
+    />
+  );
+}
+
 function EmailForm(): ReactElement {
   const { t } = useTranslation();
   const requestCode = useRequestSignInCode();
-  const [lastRecipient, setLastRecipient] = useState<string | null>(null);
   const schema = z.object({
     email: z
       .string()
@@ -34,21 +78,7 @@ function EmailForm(): ReactElement {
 
   const submit = form.handleSubmit(({ email }) => {
     Keyboard.dismiss();
-    requestCode.mutate(email, {
-      form,
-      onSuccess() {
-        setLastRecipient(email);
-        openCodeScreen(email);
-      },
-      onError(error) {
-        // A user who came back from the code screen can still enter the code they already have.
-        const hasEarlierCode = getErrorStatus(error) === 429 && email === lastRecipient;
-        if (hasEarlierCode) {
-          openCodeScreen(email);
-        }
-        return hasEarlierCode;
-      },
-    });
+    requestCode.mutate(email, { form, onSuccess: () => openCodeScreen(email) });
   });
 
   return (
@@ -78,7 +108,7 @@ export function SignInScreen(): ReactElement {
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, padding: 20, paddingBottom: insets.bottom + 24 }}
+        contentContainerStyle={{ flexGrow: 1, padding: 20, paddingBottom: insets.bottom + 12 }}
       >
         <View className="grow items-center justify-center py-8">
           <Logo size={88} />
@@ -89,20 +119,20 @@ export function SignInScreen(): ReactElement {
             {t('auth.tagline')}
           </Text>
         </View>
+        <SentCodeBanner />
         <EmailForm />
-        <Button
-          label={t('auth.haveInvite')}
-          variant="text"
-          onPress={() => router.push('/join')}
-          className="mt-1"
-        />
-        <View className="grow justify-end pt-6">
-          <View className="flex-row items-center justify-center gap-2">
+        <InviteEntry />
+        <View className="grow justify-end pt-3">
+          <Touchable
+            role="link"
+            onPress={() => router.push('/privacy')}
+            className="min-h-11 flex-row items-center justify-center gap-2"
+          >
             <Icon name="lock-closed-outline" size={16} color="textMuted" />
-            <Text variant="secondary" className="shrink">
+            <Text variant="secondary" className="shrink underline">
               {t('auth.privacyNote')}
             </Text>
-          </View>
+          </Touchable>
         </View>
       </KeyboardAwareScrollView>
     </Screen>

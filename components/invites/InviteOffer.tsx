@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { Button, ListCard, ListRow, Logo, SkeletonList, Text } from '@/components/ui';
 import { getErrorCode } from '@/lib/errors';
+import { goBack } from '@/lib/goBack';
 import { useTranslation } from '@/lib/i18n';
 import { refreshCircles } from '@/lib/queries/circles';
 import { useAcceptInvite } from '@/lib/queries/invites';
 import { useOpenCircle } from '@/lib/session/useOpenCircle';
 import type { InvitePreview } from '@/services/api';
-
-import { useCloseJoinFlow } from './useCloseJoinFlow';
 
 type InviteOfferProps = {
   token: string;
@@ -22,7 +21,6 @@ export function InviteOffer({ token, invite, onInvalid }: InviteOfferProps): Rea
   const { t } = useTranslation();
   const acceptInvite = useAcceptInvite();
   const openCircle = useOpenCircle();
-  const close = useCloseJoinFlow();
 
   const openExistingCircle = useEffectEvent(async () => {
     // The user may have joined on another device.
@@ -54,9 +52,9 @@ export function InviteOffer({ token, invite, onInvalid }: InviteOfferProps): Rea
   }
   return (
     <>
-      <View className="grow items-center justify-center gap-1.5 pb-4">
-        <View className="mb-4 h-28 w-28 items-center justify-center rounded-full bg-tint-event">
-          <Logo size={64} />
+      <View className="grow items-center justify-center gap-1.5 pb-2">
+        <View className="mb-2 h-24 w-24 items-center justify-center rounded-full bg-tint-event">
+          <Logo size={56} />
         </View>
         <Text className="text-center text-text-muted">
           {invite.inviter_name
@@ -72,13 +70,13 @@ export function InviteOffer({ token, invite, onInvalid }: InviteOfferProps): Rea
         <ListRow icon="book-outline" tint="anniversary" title={t('sharing.join.stories')} />
         <ListRow icon="lock-closed-outline" tint="holiday" title={t('sharing.join.privacy')} />
       </ListCard>
-      <View className="mt-4 gap-1">
+      <View className="mt-2 gap-1">
         <Button
           label={t('sharing.join.accept')}
           onPress={joinCircle}
           isLoading={acceptInvite.isPending}
         />
-        <Button label={t('sharing.join.decline')} variant="text" onPress={close} />
+        <Button label={t('sharing.join.decline')} variant="text" onPress={goBack} />
       </View>
     </>
   );

@@ -9,7 +9,6 @@ import { useAccess, useStartRoute } from '@/lib/session/useAccess';
 import { setPendingInviteToken } from '@/lib/stores/pendingInvite';
 
 import { InviteOffer } from './InviteOffer';
-import { useCloseJoinFlow } from './useCloseJoinFlow';
 
 type TokenProps = { token: string };
 
@@ -54,10 +53,9 @@ function InviteDetails({ token }: TokenProps): ReactElement {
 
 export function JoinScreen({ token }: TokenProps): ReactElement {
   const access = useAccess();
-  const close = useCloseJoinFlow();
   const canJoin = access === 'account' || access === 'circle';
   return (
-    <Screen header={<ScreenHeader navigation="close" onBack={close} />}>
+    <Screen header={<ScreenHeader navigation="close" />}>
       {canJoin ? <InviteDetails token={token} /> : <SignInPrompt token={token} />}
     </Screen>
   );

@@ -6,11 +6,8 @@ import { Button, FormScreen, TextField } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { parseInviteToken } from '@/utils/inviteLink';
 
-import { useCloseJoinFlow } from './useCloseJoinFlow';
-
 export function PasteInviteScreen(): ReactElement {
   const { t } = useTranslation();
-  const close = useCloseJoinFlow();
   const [link, setLink] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
@@ -37,7 +34,6 @@ export function PasteInviteScreen(): ReactElement {
   return (
     <FormScreen
       title={t('sharing.join.pasteTitle')}
-      onBack={close}
       submitLabel={t('common.continue')}
       onSubmit={() => openInvite(link)}
     >

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { cacheUser } from '@/lib/queries/me';
 import { setActiveCircleId } from '@/lib/session/sessionStore';
 import {
   createApiFailure,
@@ -36,9 +37,15 @@ const routes = {
   '+not-found': NotFoundScreen,
 };
 
-async function startApp({ token = 'token-1', url = '/people', api = {} as FakeRoutes }) {
+async function startApp({
+  token = 'token-1',
+  signedOutToken = '',
+  url = '/people',
+  api = {} as FakeRoutes,
+}) {
   const tokenStorage = createFakeTokenStorage();
-  await tokenStorage.writeToken(token);
+  await tokenStorage.writeToken('token', token);
+  await tokenStorage.writeToken('signedOutToken', signedOutToken);
   return renderRoutes(routes, url, {
     api: { 'GET /me': testUser, 'GET /circles': [testCircle], ...api },
     deviceServices: { tokenStorage },
@@ -65,16 +72,39 @@ it('opens Circles when the user has left the last active circle', async () => {
   await waitFor(() => expect(getUrl()).toBe('/circles'));
 });
 
-it('signs out and clears the device when the server rejects the token', async () => {
-  await AsyncStorage.setItem('draft', 'A private memory');
+it('deletes the token and the cached records when the server rejects the token', async () => {
+  await cacheUser(testUser);
 
   const { deviceServices } = await startApp({
-    api: { 'GET /me': createApiFailure(401, 'unauthorized') },
+    api: { 'GET /circles': createApiFailure(401, 'unauthorized') },
   });
 
-  expect(await screen.findByText(/signed out/)).toBeOnTheScreen();
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
-  expect(await deviceServices.tokenStorage.readToken()).toBeNull();
+  await waitFor(() => expect(deviceServices.sharing.deleteSharedFiles).toHaveBeenCalled());
+  expect(screen.getByText(/signed out/)).toBeOnTheScreen();
+  expect(await AsyncStorage.getAllKeys()).toEqual(['rowan.dataOwnerId']);
+  expect(await deviceServices.tokenStorage.readToken('token')).toBeNull();
+});
+
+it('keeps the session when the server rejects the token of an earlier session', async () => {
+  const { deviceServices, getUrl } = await startApp({
+    signedOutToken: 'token-0',
+    api: { 'POST /auth/sign-out': createApiFailure(401, 'unauthorized') },
+  });
+  const { readToken } = deviceServices.tokenStorage;
+
+  await waitFor(async () => expect(await readToken('signedOutToken')).toBeNull());
+
+  await waitFor(() => expect(getUrl()).toBe('/circles'));
+  expect(await readToken('token')).toBe('token-1');
+});
+
+it('opens sign-in when the stored token cannot be read', async () => {
+  const tokenStorage = createFakeTokenStorage();
+  jest.spyOn(tokenStorage, 'readToken').mockRejectedValueOnce(new Error('Could not decrypt.'));
+
+  const { getUrl } = renderRoutes(routes, '/people', { deviceServices: { tokenStorage } });
+
+  await waitFor(() => expect(getUrl()).toBe('/sign-in'));
 });
 
 it('offers a retry when the user is neither cached nor reachable', async () => {

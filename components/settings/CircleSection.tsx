@@ -20,6 +20,13 @@ export function CircleSection(): ReactElement {
           subtitle={t('circles.memberCount', { count: circle.member_count })}
           onPress={() => router.push('/members')}
         />
+        <ListRow
+          icon="options-outline"
+          tint="neutral"
+          title={t('sharing.circleSettings.title')}
+          subtitle={circle.role === 'owner' ? t('settings.circleSettingsHint') : undefined}
+          onPress={() => router.push('/circle-settings')}
+        />
         <HolidaysRow />
         <ListRow
           icon="newspaper-outline"
@@ -32,12 +39,6 @@ export function CircleSection(): ReactElement {
           tint="anniversary"
           title={t('questions.title')}
           onPress={() => router.push('/ask-in-time')}
-        />
-        <ListRow
-          icon="options-outline"
-          tint="neutral"
-          title={t('sharing.circleSettings.title')}
-          onPress={() => router.push('/circle-settings')}
         />
       </ListCard>
       <ListCard>

@@ -55,6 +55,7 @@ test('an invite survives sign-in, a restart and profile setup', async ({
   await page.getByRole('button', { name: 'Sign in to join' }).click();
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
   await page.reload();
+  await expect(page.getByText(/^Your invite is saved/)).toBeVisible();
   await signInWithCode(page, server, createEmailAddress());
   await completeProfileSetup(page, 'Rose');
   await page.getByRole('button', { name: 'Join circle' }).click();

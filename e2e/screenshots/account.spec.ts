@@ -14,6 +14,11 @@ test('sign-in and profile setup', async ({ page, server, t, capture }) => {
   await expect(page.getByText(t('auth.errors.code_wrong'))).toBeVisible();
   await capture('sign-in-wrong-code');
 
+  await page.goto('/');
+  await expect(page.getByText(email)).toBeVisible();
+  await capture('sign-in-code-sent');
+
+  await page.getByRole('button', { name: t('auth.enterCode') }).click();
   await codeInput.fill(code);
   await expect(page.getByText(t('settings.profile.setupTitle'))).toBeVisible();
   await capture('profile-setup');
@@ -83,4 +88,14 @@ test('an unknown page', async ({ page, t, capture }) => {
   await page.goto('/no-such-page');
   await expect(page.getByText(t('common.pageNotFound.title'))).toBeVisible();
   await capture('page-not-found');
+});
+
+test('signing out with a draft', async ({ page, t, demo, openApp, capture }) => {
+  await openApp({ ...demo, path: '/story/new' });
+  await page.getByRole('textbox').first().fill(t('circles.types.friends.example'));
+  await page.goto('/settings');
+
+  await page.getByRole('button', { name: t('settings.signOut.action') }).click();
+  await expect(page.getByText(t('settings.signOut.confirmWithDrafts'))).toBeVisible();
+  await capture('sign-out-draft');
 });

@@ -21,6 +21,12 @@ test('circle settings and members', async ({ page, t, demo, openApp, capture }) 
   await contributorRow.click();
   await expect(page.getByText(t('sharing.members.remove'))).toBeVisible();
   await capture('member-role');
+
+  await page.getByRole('button', { name: t('sharing.members.remove') }).click();
+  await expect(page.getByText(t('sharing.members.revokeInvitesHint'))).toBeVisible();
+  await capture('member-remove');
+
+  await demo.user.api.delete(`/circles/${demo.circleId}/invites`);
 });
 
 test('joining', async ({ page, t, demo, createUser, openApp, capture }) => {
@@ -32,6 +38,10 @@ test('joining', async ({ page, t, demo, createUser, openApp, capture }) => {
   await page.goto(`/join/${invite.token}`);
   await expect(page.getByText(t('sharing.join.signedOutTitle'))).toBeVisible();
   await capture('join-signed-out');
+
+  await page.getByRole('button', { name: t('sharing.join.signIn') }).click();
+  await expect(page.getByText(t('auth.inviteSaved'))).toBeVisible();
+  await capture('sign-in-with-invite');
 
   const user = await createUser();
   await openApp({ user, path: '/join' });
@@ -49,6 +59,17 @@ test('joining', async ({ page, t, demo, createUser, openApp, capture }) => {
   await page.getByRole('button', { name: t('sharing.join.accept') }).click();
   await expect(page.getByRole('button', { name: t('common.skip') })).toBeVisible();
   await capture('which-person');
+
+  const owner = await demo.user.api.get<{ display_name: string }>('/me');
+  await openApp({ user, circleId: demo.circleId, path: '/circle-settings' });
+  await expect(
+    page.getByText(t('sharing.invites.ownerOnly', { name: owner.display_name })),
+  ).toBeVisible();
+  await capture('circle-settings-contributor');
+
+  await page.getByRole('button', { name: t('sharing.circleSettings.leave') }).click();
+  await expect(page.getByText(t('sharing.circleSettings.leaveMessage'))).toBeVisible();
+  await capture('circle-leave');
 
   await user.api.delete('/me');
   await demo.user.api.delete(invitesPath);
@@ -73,9 +94,36 @@ test('recently deleted', async ({ page, t, createUser, openApp, capture }) => {
 test('privacy and account deletion', async ({ page, t, demo, openApp, capture }) => {
   await openApp({ ...demo, path: '/privacy' });
   await expect(page.getByText(t('account.privacy.headline'))).toBeVisible();
-  await capture('privacy');
+  await capture('privacy', { height: 1900 });
 
   await openApp({ ...demo, path: '/delete-account' });
   await expect(page.getByText(t('account.deletion.ownedMessage'))).toBeVisible();
-  await capture('delete-account');
+  await capture('delete-account', { height: 1300 });
+});
+
+test('members that are loading, failing and offline', async ({
+  page,
+  context,
+  t,
+  demo,
+  openApp,
+  capture,
+}) => {
+  const membersUrl = '**/api/circles/*/members';
+  await page.route(membersUrl, () => {});
+  await openApp({ ...demo, path: '/members' });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('members-loading');
+
+  await page.route(membersUrl, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.reload();
+  await expect(page.getByText(t('common.failures.unexpected'))).toBeVisible();
+  await capture('members-error');
+
+  await page.unroute(membersUrl);
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('sharing.members.rolesTitle'))).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByRole('status')).toBeVisible();
+  await capture('members-offline');
 });

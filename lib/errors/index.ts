@@ -1,3 +1,9 @@
-export { getErrorCode, getErrorStatus, getFieldErrorCodes, isOfflineError } from './apiError';
+export {
+  getErrorCode,
+  getErrorStatus,
+  getFieldErrorCodes,
+  isOfflineError,
+  isTemporaryError,
+} from './apiError';
 export { getErrorMessage, getFieldErrorMessages } from './errorMessages';
 export { reportError, type FormErrorTarget } from './reportError';

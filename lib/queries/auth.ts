@@ -1,9 +1,10 @@
 import { useDeviceServices } from '@/lib/deviceServices';
 import { useTranslation } from '@/lib/i18n';
-import { clearSession, startSession } from '@/lib/session/sessionStore';
+import { scheduleRevocation } from '@/lib/session/revocation';
+import { clearOtherUserData, clearSession, startSession } from '@/lib/session/sessionStore';
+import { clearSentCode, recordSentCode } from '@/lib/stores/sentCode';
 import {
   requestSignInCode,
-  signOut,
   verifySignInCode,
   type SignInCodeVerification,
   type SignInResult,
@@ -16,6 +17,7 @@ export function useRequestSignInCode(): ApiMutation<unknown, string> {
   const { locale } = useTranslation();
   return useApiMutation({
     mutationFn: (email: string) => requestSignInCode({ body: { email, locale } }),
+    onSuccess: (_response, email) => recordSentCode(email),
   });
 }
 
@@ -24,6 +26,8 @@ export function useVerifySignInCode(): ApiMutation<SignInResult, SignInCodeVerif
   return useApiMutation({
     mutationFn: async (body: SignInCodeVerification) => (await verifySignInCode({ body })).data,
     async onSuccess({ token, user }) {
+      clearSentCode();
+      await clearOtherUserData(deviceServices, user.id);
       await cacheUser(user);
       await startSession(deviceServices, token);
     },
@@ -34,8 +38,7 @@ export function useSignOut(): ApiMutation<void> {
   const deviceServices = useDeviceServices();
   return useApiMutation({
     async mutationFn() {
-      // Without a connection the token cannot be revoked, but the device must still forget it.
-      await signOut().catch(() => undefined);
+      await scheduleRevocation(deviceServices.tokenStorage);
       await clearSession(deviceServices);
     },
   });

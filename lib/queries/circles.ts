@@ -19,12 +19,17 @@ function getCachedCircles(): CircleRead[] {
   return queryClient.getQueryData<CircleRead[]>(circleListKey) ?? [];
 }
 
-/** Also evicts the data of each circle that the user has lost access to. */
+/** Also evicts each circle that the user has left, and refetches one where their role changed. */
 async function fetchCircles({ signal }: { signal: AbortSignal }): Promise<CircleRead[]> {
   const { data: circles } = await listCircles({ signal });
   for (const cachedCircle of getCachedCircles()) {
-    if (!circles.some(({ id }) => id === cachedCircle.id)) {
-      await evictQueries(['circles', cachedCircle.id]);
+    const queryKey = ['circles', cachedCircle.id];
+    const circle = circles.find(({ id }) => id === cachedCircle.id);
+    if (!circle) {
+      await evictQueries(queryKey);
+    } else if (circle.role !== cachedCircle.role) {
+      // Cached records carry `can_edit`.
+      void queryClient.invalidateQueries({ queryKey });
     }
   }
   return circles;

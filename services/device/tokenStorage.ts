@@ -1,15 +1,16 @@
 import * as SecureStore from 'expo-secure-store';
 
+/** `signedOutToken` holds a token from sign-out until the server has revoked it. */
+export type TokenName = 'token' | 'signedOutToken';
+
 export interface TokenStorage {
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
-  deleteToken(): Promise<void>;
+  readToken(name: TokenName): Promise<string | null>;
+  writeToken(name: TokenName, token: string): Promise<void>;
+  deleteToken(name: TokenName): Promise<void>;
 }
 
-const TOKEN_KEY = 'rowan.token';
-
 export const nativeTokenStorage: TokenStorage = {
-  readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
-  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
-  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+  readToken: (name) => SecureStore.getItemAsync(`rowan.${name}`),
+  writeToken: (name, token) => SecureStore.setItemAsync(`rowan.${name}`, token),
+  deleteToken: (name) => SecureStore.deleteItemAsync(`rowan.${name}`),
 };

@@ -1,14 +1,14 @@
-import type { TokenStorage } from '@/services/device/tokenStorage';
+import type { TokenName, TokenStorage } from '@/services/device/tokenStorage';
 
 export function createFakeTokenStorage(): TokenStorage {
-  let storedToken: string | null = null;
+  const tokens = new Map<TokenName, string>();
   return {
-    readToken: async () => storedToken,
-    async writeToken(token) {
-      storedToken = token;
+    readToken: async (name) => tokens.get(name) ?? null,
+    async writeToken(name, token) {
+      tokens.set(name, token);
     },
-    async deleteToken() {
-      storedToken = null;
+    async deleteToken(name) {
+      tokens.delete(name);
     },
   };
 }

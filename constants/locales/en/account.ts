@@ -16,9 +16,8 @@ export const account = {
     removedDetails: 'Your profile, your private stories and your place in every circle.',
     kept: 'Stays with your circles',
     keptDetails: 'The people, dates and shared stories you added, signed “Former member”.',
-    ownedTitle: 'First, the circles you own',
-    ownedMessage: 'Hand each one to another member, or delete it.',
-    ownedHint: 'Transfer or delete',
+    ownedTitle: 'Circles you own',
+    ownedMessage: 'Before you go, hand each one to another member or delete it.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'This can’t be undone.',
@@ -37,17 +36,21 @@ export const account = {
       title: 'Private stays private',
       text: 'A private story and its photos are shown only to you and the people you pick, not even to the owner. Photos are stored without their location.',
     },
+    profile: {
+      title: 'What we know about you',
+      text: 'Your e-mail address, name, language, country and time zone, and your Telegram chat if you connect it. When you ask for a sign-in code, we keep your IP address for about an hour to stop abuse.',
+    },
     server: {
       title: 'Where it’s kept',
       text: 'On the Rowan server, with a copy on your phone that is removed when you sign out. It isn’t end-to-end encrypted, so whoever runs the server could open it and its backups.',
     },
     messages: {
       title: 'What we send',
-      text: 'Reminders and the newsletter go through e-mail or Telegram, if you leave them on. They hold names, dates and shared stories, never private ones. From your contacts, only those you choose leave the phone.',
+      text: 'Reminders go by e-mail or Telegram and the newsletter by e-mail, if you leave them on. They hold names, dates and shared stories, never private ones. From your contacts, only those you choose leave the phone.',
     },
     control: {
       title: 'It’s yours',
-      text: 'Export everything or delete your account at any time. Deleted people, dates and stories can be restored for 30 days, and then they are erased.',
+      text: 'Export everything or delete your account at any time. Deleted people, dates and stories can be restored for 30 days, and then they are erased, except from older backups.',
     },
   },
   errors: {

@@ -1,6 +1,7 @@
 export const settings = {
   app: 'The app',
   circle: 'Your circle',
+  circleSettingsHint: 'Invite link, name, owner',
   reminders: 'Reminders',
   language: 'Language',
   noChannel: {
@@ -26,8 +27,12 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out of Rowan?',
-    message:
-      'Everything you saved stays in your circles. Unfinished drafts are removed from this phone.',
+    message: 'Everything you saved stays in your circles.',
+    draftWarning: {
+      one: 'Your unfinished story will be deleted',
+      other: '%{count} unfinished stories will be deleted',
+    },
+    confirmWithDrafts: 'Delete drafts and sign out',
     confirm: 'Yes, sign out',
   },
 };

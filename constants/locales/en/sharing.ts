@@ -23,7 +23,7 @@ export const sharing = {
     leave: 'Leave circle',
     leaveTitle: 'Leave “%{name}”?',
     leaveMessage:
-      'You’ll lose access and get no more reminders. What you added stays in the circle.',
+      'You’ll lose access, even to your own private stories, and get no more reminders. What you added stays in the circle.',
     left: 'You’ve left the circle',
     ownerLeaveTitle: 'A circle needs an owner',
     ownerLeaveMessage: 'Hand it over to another member, and then you can leave.',
@@ -62,7 +62,8 @@ export const sharing = {
     roleChanged: 'Role changed',
     remove: 'Remove from circle',
     removeTitle: 'Remove %{name}?',
-    removeMessage: 'They lose access and reminders at once. What they added stays.',
+    removeMessage:
+      'They lose reminders and access at once, even to their own private stories. What they added stays.',
     revokeInvites: 'Also revoke invite links',
     revokeInvitesHint: 'Otherwise they can join again with an old link',
     removed: 'Member removed',

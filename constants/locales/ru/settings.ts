@@ -4,6 +4,7 @@ import type { RussianCatalog } from '../types';
 export const settings: RussianCatalog<typeof english> = {
   app: 'Приложение',
   circle: 'Ваш круг',
+  circleSettingsHint: 'Приглашение, название, владелец',
   reminders: 'Напоминания',
   language: 'Язык',
   noChannel: {
@@ -29,7 +30,13 @@ export const settings: RussianCatalog<typeof english> = {
   signOut: {
     action: 'Выйти',
     title: 'Выйти из Rowan?',
-    message: 'Всё сохранённое останется в ваших кругах. Черновики с этого телефона удалятся.',
+    message: 'Всё сохранённое останется в ваших кругах.',
+    draftWarning: {
+      one: 'Пропадёт %{count} недописанная история',
+      few: 'Пропадут %{count} недописанные истории',
+      many: 'Пропадут %{count} недописанных историй',
+    },
+    confirmWithDrafts: 'Удалить черновики и выйти',
     confirm: 'Да, выйти',
   },
 };

@@ -26,7 +26,7 @@ export const sharing: RussianCatalog<typeof english> = {
     leave: 'Покинуть круг',
     leaveTitle: 'Покинуть круг «%{name}»?',
     leaveMessage:
-      'Вы потеряете доступ и перестанете получать напоминания. Всё, что вы добавили, останется в круге.',
+      'Вы потеряете доступ, даже к своим личным историям, и перестанете получать напоминания. Всё, что вы добавили, останется в круге.',
     left: 'Вы покинули круг',
     ownerLeaveTitle: 'Кругу нужен владелец',
     ownerLeaveMessage: 'Передайте круг другому участнику — и сможете его покинуть.',
@@ -69,7 +69,8 @@ export const sharing: RussianCatalog<typeof english> = {
     roleChanged: 'Роль изменена',
     remove: 'Исключить из круга',
     removeTitle: '%{name}: исключить из круга?',
-    removeMessage: 'Доступ и напоминания пропадут сразу. Добавленные записи останутся.',
+    removeMessage:
+      'Участник сразу потеряет напоминания и доступ, даже к своим личным историям. Добавленные записи останутся.',
     revokeInvites: 'Отозвать приглашения',
     revokeInvitesHint: 'Иначе можно будет вернуться по старой ссылке',
     removed: 'Участник исключён',
@@ -101,9 +102,9 @@ export const sharing: RussianCatalog<typeof english> = {
     types: { person: 'Человек', date: 'Дата', story: 'История' },
     untitled: 'Без имени',
     daysLeft: {
-      one: 'остался %{count} день',
-      few: 'осталось %{count} дня',
-      many: 'осталось %{count} дней',
+      one: 'ещё %{count} день',
+      few: 'ещё %{count} дня',
+      many: 'ещё %{count} дней',
     },
     restore: 'Вернуть',
     restoreLabel: 'Вернуть: %{title}, %{type}',

@@ -1,9 +1,7 @@
 import type { TokenStorage } from '@/services/device/tokenStorage';
 
-const TOKEN_KEY = 'rowan.token';
-
 export const browserTokenStorage: TokenStorage = {
-  readToken: async () => localStorage.getItem(TOKEN_KEY),
-  writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  readToken: async (name) => localStorage.getItem(`rowan.${name}`),
+  writeToken: async (name, token) => localStorage.setItem(`rowan.${name}`, token),
+  deleteToken: async (name) => localStorage.removeItem(`rowan.${name}`),
 };
