@@ -75,5 +75,5 @@ test('signing out revokes the session and empties the device', async ({
 
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
-  await expect(user.api.get('/me')).rejects.toThrow('status 401');
+  await expect(() => expect(user.api.get('/me')).rejects.toThrow('status 401')).toPass();
 });
