@@ -1,8 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { ActionTile, ListCard, ListRow, Sheet, type SheetController } from '@/components/ui';
+import {
+  ActionTile,
+  ListCard,
+  ListRow,
+  Sheet,
+  TileRow,
+  type SheetController,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useActiveCircle } from '@/lib/session/activeCircle';
 
@@ -16,7 +22,7 @@ export function AddSheet({ sheet }: { sheet: SheetController }): ReactElement {
 
   return (
     <Sheet sheet={sheet} title={t('home.add.title')}>
-      <View className="flex-row gap-2.5">
+      <TileRow>
         <ActionTile
           title={t('home.add.person')}
           icon="person-add-outline"
@@ -35,7 +41,7 @@ export function AddSheet({ sheet }: { sheet: SheetController }): ReactElement {
           tint="anniversary"
           onPress={createNavigator('/story/new')}
         />
-      </View>
+      </TileRow>
       <ListCard>
         <ListRow
           title={t('people.importContacts')}

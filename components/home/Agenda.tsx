@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { getOccurrenceAppearance } from '@/components/dates/dateKinds';
 import { getOccurrenceKey, openOccurrence } from '@/components/dates/OccurrenceRow';
-import { Tile } from '@/components/ui';
+import { Tile, TileRow } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { Occurrence } from '@/lib/queries/occurrences';
 import { useToday } from '@/lib/useToday';
@@ -24,7 +23,7 @@ export function Agenda({ occurrences }: { occurrences: Occurrence[] }): ReactEle
         <HeroTile key={getOccurrenceKey(occurrence)} occurrence={occurrence} />
       ))}
       {tiles.length > 0 && (
-        <View className="flex-row gap-2.5">
+        <TileRow>
           {tiles.map((occurrence) => (
             <Tile
               key={getOccurrenceKey(occurrence)}
@@ -34,7 +33,7 @@ export function Agenda({ occurrences }: { occurrences: Occurrence[] }): ReactEle
               onPress={() => openOccurrence(occurrence)}
             />
           ))}
-        </View>
+        </TileRow>
       )}
       <AgendaList occurrences={rows} />
     </>

@@ -9,6 +9,7 @@ import { Card, Icon, IconCircle, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import type { Occurrence } from '@/lib/queries/occurrences';
 import { usePeople } from '@/lib/queries/people';
+import { useIsLargeText } from '@/lib/useIsLargeText';
 import { useToday } from '@/lib/useToday';
 import { formatRelativeDay, getDaysBetween } from '@/utils/calendarDate';
 import { joinDetails, joinLabelParts } from '@/utils/text';
@@ -21,7 +22,8 @@ export function HeroTile({ occurrence }: { occurrence: Occurrence }): ReactEleme
   const { t } = useTranslation();
   const today = useToday();
   const { data: people } = usePeople();
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const isLargeText = useIsLargeText();
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON && !isLargeText;
   const avatarSize = isWide ? 64 : 48;
   const { icon, tint } = getOccurrenceAppearance(occurrence);
   const { kind, person_id, kinship_label, label, detail, date } = occurrence;
@@ -37,14 +39,14 @@ export function HeroTile({ occurrence }: { occurrence: Occurrence }): ReactEleme
       tint={tint}
       aria-label={joinLabelParts([eyebrow, label])}
       onPress={() => (person ? router.push(`/person/${person.id}`) : openOccurrence(occurrence))}
-      className="flex-row items-center gap-3.5"
+      className={isLargeText ? 'gap-2' : 'flex-row items-center gap-3.5'}
     >
       {person ? (
         <PersonAvatar person={person} size={avatarSize} tint="surface" />
       ) : (
         <IconCircle name={icon} size={avatarSize} tint="surface" />
       )}
-      <View className="flex-1 gap-1">
+      <View className={isLargeText ? 'gap-1' : 'flex-1 gap-1'}>
         <Text variant="label">{eyebrow}</Text>
         <Text variant="section" numberOfLines={3}>
           {label}

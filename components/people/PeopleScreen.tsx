@@ -13,6 +13,7 @@ import {
 import { useTranslation } from '@/lib/i18n';
 import { usePeople } from '@/lib/queries/people';
 import { useRefreshCircle } from '@/lib/queries/useRefreshCircle';
+import { useIsLargeText } from '@/lib/useIsLargeText';
 
 import { FirstSteps } from './FirstSteps';
 import { PeopleList } from './PeopleList';
@@ -22,11 +23,13 @@ export function PeopleScreen(): ReactElement {
   const query = usePeople();
   const refreshCircle = useRefreshCircle();
   const count = query.data?.length ?? 0;
+  // The header is fixed, so with large text a subtitle would leave little room for the list.
+  const isLargeText = useIsLargeText();
 
   const header = (
     <CircleHeader
       title={t('people.title')}
-      subtitle={count > 0 ? t('people.count', { count }) : undefined}
+      subtitle={count > 0 && !isLargeText ? t('people.count', { count }) : undefined}
       action={
         <IconButton
           icon="person-add-outline"

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import {
   createApiFailure,
@@ -36,6 +37,20 @@ async function pressControl(name: string | RegExp, role = 'button') {
 }
 
 describe('a new person', () => {
+  it('moves from the last name to the day of birth on the return key', async () => {
+    renderNewForm();
+    const focus = jest.mocked(TextInput.prototype.focus);
+
+    fireEvent(screen.getByLabelText('Last name'), 'submitEditing');
+
+    await waitFor(() =>
+      expect(focus.mock.contexts.at(-1)).toHaveProperty(
+        'props.aria-label',
+        'When were they born? Day',
+      ),
+    );
+  });
+
   it('is saved with an approximate birth year and then opened', async () => {
     const { api, getUrl } = renderNewForm();
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { PersonDatesSection } from '@/components/dates/PersonDatesSection';
 import { PersonFamily } from '@/components/relations/PersonFamily';
@@ -12,6 +11,7 @@ import {
   Screen,
   ScreenHeader,
   Sheet,
+  TileRow,
   useSheet,
 } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -27,7 +27,7 @@ import { PhoneActions } from './PhoneActions';
 function QuickActions({ personId }: { personId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="mt-1 flex-row gap-2.5">
+    <TileRow className="mt-1">
       <ActionTile
         title={t('people.person.addRelation')}
         icon="people-outline"
@@ -46,7 +46,7 @@ function QuickActions({ personId }: { personId: string }): ReactElement {
         tint="anniversary"
         onPress={() => router.push(`/story/new?personId=${personId}`)}
       />
-    </View>
+    </TileRow>
   );
 }
 

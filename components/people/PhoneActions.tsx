@@ -1,8 +1,7 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, TileRow } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { showToast } from '@/lib/stores/toast';
 
@@ -22,14 +21,14 @@ export function PhoneActions({ phone }: { phone: string }): ReactElement {
   }
 
   return (
-    <View className="flex-row gap-2.5">
+    <TileRow>
       <Button
         variant="secondary"
         size="small"
         icon="call-outline"
         label={t('people.person.call')}
         onPress={() => openPhoneApp('tel')}
-        className="flex-1 px-2"
+        className="grow px-2"
       />
       <Button
         variant="secondary"
@@ -37,8 +36,8 @@ export function PhoneActions({ phone }: { phone: string }): ReactElement {
         icon="chatbubble-outline"
         label={t('people.person.message')}
         onPress={() => openPhoneApp('sms')}
-        className="flex-1 px-2"
+        className="grow px-2"
       />
-    </View>
+    </TileRow>
   );
 }

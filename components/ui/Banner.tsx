@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Tint } from '@/constants/palette';
+import { useIsLargeText } from '@/lib/useIsLargeText';
 import { mergeClassNames } from '@/utils/classNames';
 
 import { Button } from './Button';
@@ -27,9 +28,10 @@ export function Banner({
   action,
   className,
 }: BannerProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card tint={tint} className={mergeClassNames('flex-row gap-3', className)}>
-      <IconCircle name={icon} size={34} tint="surface" />
+      {!isLargeText && <IconCircle name={icon} size={34} tint="surface" />}
       <View className="flex-1 justify-center">
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text variant="secondary" className={mergeClassNames(!title && 'text-text')}>

@@ -49,7 +49,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={mergeClassNames(
-        'flex-row items-center justify-center gap-2 rounded-full py-2',
+        'flex-row items-center justify-center gap-2 rounded-[27px] py-2',
         size === 'large' ? 'min-h-[54px] px-6' : 'min-h-11 px-[18px]',
         variantClassName,
         isDisabled && 'opacity-50',

@@ -24,7 +24,7 @@ const MIN_WIDTH_FOR_FULL_MONTH = 360;
 type DateValueFieldProps = FieldProps & {
   value: DateValueDraft;
   onChange: (value: DateValueDraft) => void;
-  /** Receives the year input, so that a form can focus an invalid date. */
+  /** Receives the day input while the date is empty, then the year, which most errors concern. */
   ref?: Ref<TextInput>;
 };
 
@@ -43,6 +43,7 @@ function DateValueField({
   const monthName = value.month ? formatMonth(value.month, locale, monthTemplate) : '';
   const isEmpty = !value.day && !value.month && !value.year;
   const hasOnlyYear = !value.day && !value.month && !isEmpty;
+  const focusedPart = isEmpty ? 'day' : 'year';
 
   function getPartLabel(part: 'day' | 'month' | 'year'): string {
     return `${fieldProps.label} ${t(`ui.dateValue.${part}`)}`;
@@ -52,7 +53,7 @@ function DateValueField({
     return (
       <View style={{ width: (part === 'day' ? DAY_WIDTH : YEAR_WIDTH) * Math.max(fontScale, 1) }}>
         <TextField
-          ref={part === 'year' ? ref : undefined}
+          ref={part === focusedPart ? ref : undefined}
           label={getPartLabel(part)}
           isLabelHidden
           placeholder={t(`ui.dateValue.${part}`)}

@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 
 export type NotFoundText = { title?: string; message?: string };
 
-export function NotFoundState({ title, message }: NotFoundText): ReactElement {
+function NotFoundState({ title, message }: NotFoundText): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -4,8 +4,9 @@ import { View, type ViewProps } from 'react-native';
 type ListCellProps = ViewProps & { ref?: Ref<View> };
 
 /**
- * FlashList throws "index out of bounds" when a layout event arrives after a search has removed or
- * moved its row. This cell sends the event to the current handler, or drops it once unmounted.
+ * FlashList 2.0.2 looks up a layout event's row index without a bounds check (`validateItemSize`),
+ * so it throws when the event arrives after a search has removed or moved the row.
+ * This cell sends the event to the current handler, or drops it once unmounted.
  */
 export function ListCell({ ref, style, onLayout, children }: ListCellProps): ReactElement {
   const currentOnLayout = useRef(onLayout);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/useIsLargeText';
 import { mergeClassNames } from '@/utils/classNames';
 import { joinLabelParts } from '@/utils/text';
 
@@ -48,9 +49,24 @@ function RowIndicator({ badge, role, isChecked, onPress }: ListRowProps): ReactE
   return onPress ? <Icon name="chevron-forward" size={18} /> : null;
 }
 
-function RowContent(props: ListRowProps): ReactElement {
-  const { title, subtitle, titleVariant = 'strong', icon, tint, leading, trailing } = props;
-  const { isDestructive } = props;
+function RowText(props: ListRowProps & { titleLineCount?: number }): ReactElement {
+  const { title, subtitle, titleVariant = 'strong', titleLineCount, isDestructive } = props;
+  return (
+    <View className="self-stretch">
+      <Text
+        variant={titleVariant}
+        numberOfLines={titleLineCount}
+        className={mergeClassNames(isDestructive && 'text-danger')}
+      >
+        {title}
+      </Text>
+      {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+function InlineRowContent(props: ListRowProps): ReactElement {
+  const { icon, tint, leading, trailing, isDestructive } = props;
   return (
     <>
       {leading}
@@ -62,31 +78,50 @@ function RowContent(props: ListRowProps): ReactElement {
         />
       )}
       <View className="flex-1">
-        <Text
-          variant={titleVariant}
-          numberOfLines={3}
-          className={mergeClassNames(isDestructive && 'text-danger')}
-        >
-          {title}
-        </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        <RowText {...props} titleLineCount={3} />
       </View>
       {trailing === undefined ? <RowIndicator {...props} /> : trailing}
     </>
   );
 }
 
+/** Gives large text the row's whole width. The decorative icon and the chevron are left out. */
+function StackedRowContent(props: ListRowProps): ReactElement {
+  const { leading, badge, trailing, role } = props;
+  const isChoice = role === 'radio' || role === 'checkbox';
+  return (
+    <>
+      <View className="flex-1 items-start gap-1">
+        {leading ? (
+          <View className="flex-row items-center gap-3">
+            {leading}
+            {trailing}
+          </View>
+        ) : null}
+        <RowText {...props} />
+        {badge ? <Badge label={badge} /> : null}
+        {leading ? null : trailing}
+      </View>
+      {isChoice && trailing === undefined && <RowIndicator {...props} badge={undefined} />}
+    </>
+  );
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, action, onPress, role = 'button', isChecked, isDisabled } = props;
+  const isLargeText = useIsLargeText();
+  const RowContent = isLargeText ? StackedRowContent : InlineRowContent;
   const contentClassName = mergeClassNames(
     'flex-1 flex-row items-center gap-3 px-4 py-2.5',
     props.icon || props.leading ? 'min-h-[66px]' : 'min-h-[54px]',
     Boolean(action) && 'pr-0',
+    // An action that needs more than the rest of the line wraps under the text.
+    isLargeText && 'min-w-[75%]',
     isDisabled && 'opacity-50',
     props.className,
   );
   return (
-    <View className="flex-row items-center">
+    <View className={mergeClassNames('flex-row items-center', isLargeText && 'flex-wrap')}>
       {onPress ? (
         <Touchable
           role={role}

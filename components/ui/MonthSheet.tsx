@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
+import { useIsLargeText } from '@/lib/useIsLargeText';
 import { formatMonth } from '@/utils/calendarDate';
 import { capitalize } from '@/utils/text';
 
@@ -21,6 +22,7 @@ type MonthSheetProps = {
 /** A grid, so that all twelve months are visible without scrolling. */
 export function MonthSheet({ sheet, value, onChange }: MonthSheetProps): ReactElement {
   const { t, locale } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function selectMonth(month: number | null): void {
     sheet.close();
@@ -35,7 +37,7 @@ export function MonthSheet({ sheet, value, onChange }: MonthSheetProps): ReactEl
         className="-m-1 flex-row flex-wrap"
       >
         {MONTHS.map((month) => (
-          <View key={month} className="w-1/2 p-1">
+          <View key={month} className={isLargeText ? 'w-full p-1' : 'w-1/2 p-1'}>
             <Pill
               role="radio"
               label={capitalize(formatMonth(month, locale))}

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/useIsLargeText';
+
 import { ScreenTitle } from './ScreenTitle';
 import { Text } from './Text';
 
@@ -12,19 +14,24 @@ export type PageHeaderProps = {
   action?: ReactNode;
 };
 
-/** The header of a tab. */
+/** The header of a tab. With large text, `action` moves up to leave the title a whole line. */
 export function PageHeader({ eyebrow, title, subtitle, action }: PageHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const titleAction = isLargeText ? null : action;
   return (
     <View>
-      {eyebrow}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">{eyebrow}</View>
+        {isLargeText && action}
+      </View>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <ScreenTitle buttonCount={action ? 1 : 0} numberOfLines={2}>
+          <ScreenTitle buttonCount={titleAction ? 1 : 0} numberOfLines={2}>
             {title}
           </ScreenTitle>
           {subtitle ? <Text className="text-text-muted">{subtitle}</Text> : null}
         </View>
-        {action}
+        {titleAction}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/useIsLargeText';
 import { mergeClassNames } from '@/utils/classNames';
 import { joinLabelParts } from '@/utils/text';
 
@@ -27,6 +28,7 @@ export function PickerField({
   onPress,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -38,11 +40,11 @@ export function PickerField({
           Boolean(leading) && 'min-h-[66px] gap-3 rounded-3xl px-4',
         )}
       >
-        {leading}
+        {!isLargeText && leading}
         <View className="flex-1">
           <Text
             variant={leading && text ? 'strong' : 'body'}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? undefined : 2}
             className={mergeClassNames(!text && 'text-text-muted')}
           >
             {text || placeholder}

@@ -30,7 +30,7 @@ export function Pill({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       className={mergeClassNames(
-        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-4 py-1.5',
+        'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-[27px] border px-4 py-1.5',
         isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
       )}
     >

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/useIsLargeText';
 import { mergeClassNames } from '@/utils/classNames';
 
 import { Button } from './Button';
@@ -20,21 +21,32 @@ export function SectionHeader({
   variant = 'section',
   action,
 }: SectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View
       className={mergeClassNames(
-        'flex-row items-center justify-between gap-3',
+        isLargeText ? 'items-start' : 'flex-row items-center justify-between gap-3',
         variant === 'section' ? 'min-h-11' : 'px-1 pb-2 pt-2',
       )}
     >
       <Text
         variant={variant}
         role="heading"
-        className={mergeClassNames('flex-1', variant === 'section' && 'py-2')}
+        className={mergeClassNames(
+          isLargeText ? 'self-stretch' : 'flex-1',
+          variant === 'section' && 'py-2',
+        )}
       >
         {title}
       </Text>
-      {action && <Button {...action} variant="text" size="small" className="-mr-3 max-w-[55%]" />}
+      {action && (
+        <Button
+          {...action}
+          variant="text"
+          size="small"
+          className={isLargeText ? '-ml-3 max-w-full' : '-mr-3 max-w-[55%]'}
+        />
+      )}
     </View>
   );
 }

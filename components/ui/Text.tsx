@@ -23,7 +23,10 @@ const variantClassNames = {
 
 export type TextVariant = keyof typeof variantClassNames;
 
-const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'headline'];
+/** Headings are already large, so they grow less than other text, as the system's own do. */
+export const MAX_HEADING_SCALE = 1.5;
+
+const LARGE_VARIANTS: TextVariant[] = ['display', 'title', 'headline', 'section'];
 
 // Playfair Display defaults to old-style numerals, and NativeWind has no native `lining-nums`.
 const LINING_NUMERALS: TextStyle = { fontVariant: ['lining-nums'] };
@@ -33,7 +36,7 @@ type TextProps = NativeTextProps & { variant?: TextVariant };
 export function Text({ variant = 'body', className, style, ...props }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.5 : 2}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_HEADING_SCALE : 2}
       className={mergeClassNames(variantClassNames[variant], className)}
       style={[LINING_NUMERALS, style]}
       {...props}

@@ -5,23 +5,42 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { setColorScheme } from './colorScheme';
+import { scaleTexts, setWindowFontScale } from './fontScale';
 import { SCREENSHOT_DIRECTORY } from './paths';
 
 export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 
-const VARIANTS = [
+type Variant = {
+  name: string;
+  width: number;
+  height: number;
+  colorScheme: 'light' | 'dark';
+  fontScale?: number;
+};
+
+const DEFAULT_VARIANTS: Variant[] = [
   { name: '320-dark', width: 320, height: 640, colorScheme: 'dark' },
   { name: '320-light', width: 320, height: 640, colorScheme: 'light' },
   { name: '390-dark', width: 390, height: 844, colorScheme: 'dark' },
   { name: '390-light', width: 390, height: 844, colorScheme: 'light' },
-] as const;
+];
+
+/** Captured only when `SCREENSHOT_VARIANTS` names them. */
+const LARGE_TEXT_VARIANTS: Variant[] = [
+  { name: '320-large-text', width: 320, height: 640, colorScheme: 'light', fontScale: 2 },
+  { name: '390-large-text', width: 390, height: 844, colorScheme: 'light', fontScale: 2 },
+];
 
 /** `height` replaces the viewport's, to show a long screen whole. */
 export type CaptureOptions = { height?: number };
 
-function getSelectedVariants(): (typeof VARIANTS)[number][] {
+function getSelectedVariants(): Variant[] {
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
-  return VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true);
+  if (!selectedNames) {
+    return DEFAULT_VARIANTS;
+  }
+  const variants = [...DEFAULT_VARIANTS, ...LARGE_TEXT_VARIANTS];
+  return variants.filter(({ name }) => selectedNames.includes(name));
 }
 
 /** Layout and animations run in JavaScript, so this waits for two identical frames. */
@@ -35,6 +54,13 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return screenshot;
 }
 
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await setWindowFontScale(page, fontScale);
+  // The new layout mounts texts of its own, which must exist before they can be scaled.
+  await takeStableScreenshot(page);
+  await scaleTexts(page, fontScale);
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -44,6 +70,12 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+/** A toast or sheet that disappears during a scan gives a false finding, so a second scan decides. */
+async function findPersistentViolations(page: Page): Promise<string[]> {
+  const violations = await findSeriousViolations(page);
+  return violations.length > 0 ? findSeriousViolations(page) : [];
 }
 
 /** Saves the current state in each variant, and fails the test on a serious axe finding. */
@@ -57,12 +89,19 @@ export async function captureScreenshots(
   // An open sheet keeps its position when the window's height changes.
   const isSheetOpen = (await page.getByRole('dialog').count()) > 0;
   const fixedHeight = isSheetOpen ? initialViewport.height : options.height;
-  for (const { name: variantName, width, height, colorScheme } of getSelectedVariants()) {
+  for (const variant of getSelectedVariants()) {
+    const { width, height, colorScheme, fontScale } = variant;
     await setColorScheme(page, colorScheme);
     await page.setViewportSize({ width, height: fixedHeight ?? height });
-    const fileName = `${name}-${variantName}.png`;
+    if (fontScale) {
+      await setFontScale(page, fontScale);
+    }
+    const fileName = `${name}-${variant.name}.png`;
     await writeFile(path.join(SCREENSHOT_DIRECTORY, fileName), await takeStableScreenshot(page));
-    expect.soft(await findSeriousViolations(page), `axe findings in ${fileName}`).toEqual([]);
+    expect.soft(await findPersistentViolations(page), `axe findings in ${fileName}`).toEqual([]);
+    if (fontScale) {
+      await setFontScale(page, 1);
+    }
   }
   await setColorScheme(page, 'light');
   await page.setViewportSize(initialViewport);
