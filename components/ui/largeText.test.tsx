@@ -20,8 +20,9 @@ it('keeps the badge and the trailing content of a row', () => {
   expect(screen.getByText('Connect')).toBeOnTheScreen();
 });
 
-it('limits the scale of a title so that its longest word fits on a line', () => {
+it('limits the scale of a title so that its longest word fits on a line', async () => {
   render(<ScreenHeader title="Участники" action={<Text>+</Text>} />);
 
-  expect(screen.getByRole('heading').props.maxFontSizeMultiplier).toBeCloseTo(1.42, 2);
+  const heading = await screen.findByRole('heading');
+  expect(heading.props.maxFontSizeMultiplier).toBeCloseTo(1.42, 2);
 });
