@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { FormChoiceChips, FormDateValueField, FormTextField } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
@@ -28,6 +28,8 @@ export function PersonBasicFields({
   isGenderHidden,
 }: PersonBasicFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const [birth, isDeceased] = useWatch({ control, name: ['birth', 'is_deceased'] });
+  const lacksBirthday = birth.year.length === 4 && !birth.day && !isDeceased;
   return (
     <>
       <FormTextField
@@ -45,7 +47,12 @@ export function PersonBasicFields({
         label={t('people.form.lastName')}
         onSubmitEditing={() => setFocus('birth')}
       />
-      <FormDateValueField control={control} name="birth" label={t('people.form.birth')} />
+      <FormDateValueField
+        control={control}
+        name="birth"
+        label={t('people.form.birth')}
+        hint={lacksBirthday ? t('people.form.noReminderHint') : undefined}
+      />
       {!isGenderHidden && (
         <FormChoiceChips
           control={control}

@@ -51,6 +51,14 @@ describe('a new person', () => {
     );
   });
 
+  it('explains that a birth year alone gives no reminder', async () => {
+    renderNewForm();
+
+    enterText('When were they born? Year', '1934');
+
+    expect(await screen.findByText(/only if it knows the day and month/)).toBeOnTheScreen();
+  });
+
   it('is saved with an approximate birth year and then opened', async () => {
     const { api, getUrl } = renderNewForm();
 

@@ -14,6 +14,8 @@ import { ToastHost } from './ToastHost';
 import type { SheetController } from './useSheet';
 
 const CORNER_RADIUS = 32;
+/** The title does not scroll, so it must leave room for the content. */
+const MAX_TITLE_SCALE = 1.2;
 
 type SheetProps = {
   sheet: SheetController;
@@ -73,7 +75,13 @@ function OpenSheet({
       ExtraOverlayComponent={<ToastHost sheetId={sheetId} />}
     >
       <View className="flex-row items-center gap-3 px-5 pb-3 pt-1">
-        <Text variant="headline" role="heading" numberOfLines={3} className="flex-1">
+        <Text
+          variant="headline"
+          role="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          className="min-w-0 flex-1"
+        >
           {title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={sheet.close} />

@@ -12,8 +12,8 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 9000;
 
-/** Clears the tab bar and a form's footer. */
-const BOTTOM_OFFSET = 92;
+/** Clears the tab bar with a FloatingButton above it, and a form's footer. */
+const BOTTOM_OFFSET = 140;
 
 const toneIcons: Record<ToastTone, IconName> = {
   success: 'checkmark-circle',

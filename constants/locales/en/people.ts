@@ -77,6 +77,7 @@ export const people = {
     middleName: 'Middle name or patronymic',
     birthLastName: 'Last name at birth',
     birth: 'When were they born?',
+    noReminderHint: 'Rowan can remind you only if it knows the day and month.',
     gender: 'Gender',
     genderHint: 'Only used for words like “aunt” or “grandson”.',
     genders: { female: 'Female', male: 'Male', unknown: 'Not set' },

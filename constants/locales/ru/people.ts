@@ -85,6 +85,7 @@ export const people: RussianCatalog<typeof english> = {
     middleName: 'Отчество или второе имя',
     birthLastName: 'Фамилия при рождении',
     birth: 'Дата рождения',
+    noReminderHint: 'Чтобы напоминать о дне рождения, нужны день и месяц.',
     gender: 'Пол',
     genderHint: 'Нужен только для слов вроде «тётя» или «внук».',
     genders: { female: 'Женский', male: 'Мужской', unknown: 'Не указан' },
