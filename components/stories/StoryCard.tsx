@@ -55,7 +55,7 @@ function FullContent({ story }: { story: Story }): ReactElement {
       ) : null}
       <View className="mt-1 flex-row items-center gap-3">
         <AvatarRow people={people} />
-        <Text variant="secondary" numberOfLines={1} className="flex-1 text-right">
+        <Text variant="secondary" numberOfLines={2} className="flex-1 text-right">
           {describeAuthor(story, t)}
         </Text>
       </View>
