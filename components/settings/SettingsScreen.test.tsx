@@ -45,7 +45,7 @@ it('clears the device at sign-out, and sets the token aside for revocation', asy
 
 it('names the drafts that signing out would delete', async () => {
   const values = toStoryFormValues({ title: 'The missed train' });
-  saveStoryDraft({ target: { circleId: 'circle-1' }, recordId: 'story-1', values });
+  saveStoryDraft({ target: { circleId: 'circle-1' }, recordId: 'story-1', isAuthor: true, values });
   renderScreen(<SignOutButton />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
