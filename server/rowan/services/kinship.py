@@ -1,7 +1,7 @@
 from collections.abc import Set
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from rowan.authorization import Viewer
@@ -24,6 +24,11 @@ def load_relation_links(session: Session, circle_id: UUID) -> list[RelationLink]
         ).where(Relation.circle_id == circle_id)
     )
     return [RelationLink._make(row) for row in rows]
+
+
+def has_relation(session: Session, person_id: UUID) -> bool:
+    is_linked = or_(Relation.from_person == person_id, Relation.to_person == person_id)
+    return session.scalar(select(Relation.id).where(is_linked).limit(1)) is not None
 
 
 def load_family_graph(session: Session, circle_id: UUID) -> FamilyGraph:

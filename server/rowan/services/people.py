@@ -13,7 +13,7 @@ from rowan.errors import InvalidFieldError, NotFoundError, UnprocessableError
 from rowan.models.person import Person
 from rowan.schemas.people import PersonCreate, PersonRead, PersonUpdate
 from rowan.services.birthdays import sync_person_events
-from rowan.services.kinship import get_kinship_labels
+from rowan.services.kinship import get_kinship_labels, has_relation
 from rowan.services.records import (
     build_record_values,
     find_replayed_record,
@@ -51,7 +51,10 @@ def list_people(
         statement = statement.where(Person.id == person_id)
 
     rows = fetch_dictionaries(session, statement)
-    labels = get_kinship_labels(session, viewer, {row["id"] for row in rows})
+    # A new person has no relation, so creating one does not load the family graph.
+    can_have_label = person_id is None or has_relation(session, person_id)
+    person_ids = {row["id"] for row in rows}
+    labels = get_kinship_labels(session, viewer, person_ids) if can_have_label else {}
     me_person_id = viewer.membership.me_person_id
     today = viewer.today
     for row in rows:

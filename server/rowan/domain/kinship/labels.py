@@ -30,14 +30,16 @@ def compute_labels(
     distant_labels = {gender: distant_terms.get_form(gender) for gender in (*Gender, None)}
     paths = find_paths(graph, viewer_id, MAX_LABELLED_STEPS)
 
-    relative_ids = graph.find_connected_ids(viewer_id) - {viewer_id}
-    if person_ids is not None:
-        relative_ids &= person_ids
-    labels = {}
-    for person_id in relative_ids:
-        if path := paths.get(person_id):
-            labels[person_id] = _describe_path(graph, path.list_steps(), vocabulary)
-        else:
+    labels = {
+        person_id: _describe_path(graph, path.list_steps(), vocabulary)
+        for person_id, path in paths.items()
+        if person_ids is None or person_id in person_ids
+    }
+    if labels.keys() == person_ids:
+        return labels
+
+    for person_id in graph.find_connected_ids(viewer_id).difference(paths, [viewer_id]):
+        if person_ids is None or person_id in person_ids:
             labels[person_id] = distant_labels[graph.get_gender(person_id)]
     return labels
 
