@@ -1,12 +1,12 @@
 import {
   Contact,
-  ContactField,
   getPermissionsAsync,
   requestPermissionsAsync,
   type ContactDate,
   type ContactsPermissionResponse,
 } from 'expo-contacts';
-import { Linking, Platform } from 'react-native';
+import { Fields, getContactsAsync, type ExistingContact } from 'expo-contacts/legacy';
+import { Linking } from 'react-native';
 
 /** `askable`: not granted, but the system still shows its prompt. `limited`: iOS 18's subset. */
 export type ContactsAccess = 'askable' | 'denied' | 'limited' | 'granted';
@@ -32,14 +32,22 @@ export interface Contacts {
 }
 
 const FIELDS = [
-  ContactField.GIVEN_NAME,
-  ContactField.MIDDLE_NAME,
-  ContactField.FAMILY_NAME,
-  ContactField.MAIDEN_NAME,
-  ContactField.PHONES,
-  // Android rejects BIRTHDAY. It lists the birthday among the labelled dates.
-  Platform.OS === 'ios' ? ContactField.BIRTHDAY : ContactField.DATES,
-] as const;
+  Fields.FirstName,
+  Fields.MiddleName,
+  Fields.LastName,
+  Fields.MaidenName,
+  Fields.PhoneNumbers,
+  Fields.Birthday,
+];
+
+function toBirthday({ birthday }: ExistingContact): ContactDate | null {
+  // iOS also stores a birthday that is only a year.
+  if (birthday?.month === undefined || birthday.day === undefined) {
+    return null;
+  }
+  // The legacy API counts months from 0.
+  return { year: birthday.year, month: birthday.month + 1, day: birthday.day };
+}
 
 function toAccess(permission: ContactsPermissionResponse): ContactsAccess {
   if (permission.granted) {
@@ -64,15 +72,17 @@ export const nativeContacts: Contacts = {
   openSettings: () => Linking.openSettings(),
 
   async listContacts() {
-    const contacts = await Contact.getAllDetails(FIELDS);
-    return contacts.map((contact) => ({
+    // On Android, Contact.getAllDetails rejects the whole address book if one date is not
+    // YYYY-MM-DD or --MM-DD, and synced accounts also store timestamps.
+    const { data } = await getContactsAsync({ fields: FIELDS });
+    return data.map((contact) => ({
       id: contact.id,
-      first_name: contact.givenName ?? '',
+      first_name: contact.firstName ?? '',
       middle_name: contact.middleName,
-      last_name: contact.familyName,
+      last_name: contact.lastName,
       birth_last_name: contact.maidenName,
-      phone: contact.phones?.[0]?.number,
-      birthday: contact.birthday ?? contact.dates?.find(({ label }) => label === 'birthday')?.date,
+      phone: contact.phoneNumbers?.[0]?.number,
+      birthday: toBirthday(contact),
     }));
   },
 };
