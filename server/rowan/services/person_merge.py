@@ -7,11 +7,12 @@ from sqlalchemy import delete, or_, select, update
 from sqlalchemy.orm import Session, aliased
 
 from rowan.authorization import Viewer, require_edit_permission
-from rowan.domain.enums import RelationType
+from rowan.domain.enums import DateKind, RelationType
 from rowan.domain.imports.matching import find_merged_values
 from rowan.domain.imports.records import compute_uid_source_key
-from rowan.domain.occurrences import PERSON_DATE_KINDS
+from rowan.domain.occurrences import DEFAULT_OFFSETS_DAYS, PERSON_DATE_KINDS
 from rowan.domain.relation_rules import RelationChecker, RelationLink, RelationViolation
+from rowan.domain.rules import LunarRule
 from rowan.errors import ConflictError, InvalidFieldError
 from rowan.models.circle import Membership
 from rowan.models.date_event import DateEvent
@@ -72,20 +73,42 @@ def _merge_fields(viewer: Viewer, person: Person, duplicate: Person) -> None:
 
 def _move_events(session: Session, viewer: Viewer, person: Person, duplicate: Person) -> None:
     """A birthday moves only to a person who has none; its rule and mutes then move with it."""
-    existing_kinds = session.scalars(
-        select(DateEvent.kind).where(
-            DateEvent.person_id == person.id, DateEvent.kind.in_(PERSON_DATE_KINDS)
-        )
-    ).all()
+    own_events = _load_person_events(session, person)
+    for kind, event in _load_person_events(session, duplicate).items():
+        if kind in own_events:
+            _merge_event_settings(own_events[kind], event, viewer.now)
+        else:
+            # The right to edit a birthday follows its person.
+            event.created_by = person.created_by
     session.execute(
         update(DateEvent)
-        .where(DateEvent.person_id == duplicate.id, DateEvent.kind.not_in(existing_kinds))
+        .where(DateEvent.person_id == duplicate.id, DateEvent.kind.not_in(list(own_events)))
         .values(person_id=person.id, updated_at=viewer.now)
         .execution_options(include_deleted=True)
     )
     sync_person_events(session, person, viewer.now)
     # A restored duplicate needs a birthday of its own again.
     sync_person_events(session, duplicate, viewer.now)
+
+
+def _load_person_events(session: Session, person: Person) -> dict[DateKind, DateEvent]:
+    events = session.scalars(
+        select(DateEvent).where(
+            DateEvent.person_id == person.id, DateEvent.kind.in_(PERSON_DATE_KINDS)
+        )
+    )
+    return {event.kind: event for event in events}
+
+
+def _merge_event_settings(kept: DateEvent, duplicate: DateEvent, now: datetime) -> None:
+    """A calendar or reminder days that a member chose replace the defaults."""
+    if isinstance(duplicate.rule, LunarRule) and not isinstance(kept.rule, LunarRule):
+        kept.rule = duplicate.rule
+        kept.mark_updated(now)
+    default_offsets = list(DEFAULT_OFFSETS_DAYS)
+    if kept.offsets_days == default_offsets and duplicate.offsets_days != default_offsets:
+        kept.offsets_days = duplicate.offsets_days
+        kept.mark_updated(now)
 
 
 def _move_relations(session: Session, viewer: Viewer, person: Person, duplicate: Person) -> int:

@@ -63,6 +63,34 @@ def test_merge_leaves_one_birthday_and_the_duplicates_other_dates(
     assert list_january_labels(owner, circle_path) == ["Rose turns 90", "Name day"]
 
 
+@pytest.mark.parametrize(
+    "changes",
+    [{"rule_type": "hebrew", "rule": {"month": 11, "day": 8}}, {"offsets_days": [14, 0]}],
+)
+def test_merge_keeps_the_settings_of_the_duplicates_birthday(owner, circle_path, changes):
+    birth = build_date(1937, 1, 20)
+    person = owner.create_person(circle_path, "Rose", birth=birth)
+    duplicate = owner.create_person(circle_path, "Rosie")
+    birthday_path = f"{circle_path}/people/{duplicate['id']}/dates/birthday"
+    owner.put(birthday_path, json={"date": birth, **changes}).raise_for_status()
+
+    merge_people(owner, circle_path, person, duplicate)
+
+    [birthday] = owner.get_json(f"{circle_path}/dates")
+    assert {name: birthday[name] for name in changes} == changes
+
+
+def test_creator_of_the_duplicate_cannot_edit_the_birthday_that_moved(
+    owner, contributor, circle_path, rose
+):
+    duplicate = contributor.create_person(circle_path, "Rosie", birth=build_date(1937, 1, 20))
+
+    merge_people(owner, circle_path, rose, duplicate)
+
+    [birthday] = contributor.get_json(f"{circle_path}/dates")
+    assert birthday["can_edit"] is False
+
+
 def test_merge_moves_relations_without_duplicating_them(owner, circle_path, rose, duplicate):
     david, george = (owner.create_person(circle_path, name) for name in ("David", "George"))
     create_relation(owner, circle_path, rose, "parent", david)
@@ -120,6 +148,44 @@ def test_merge_moves_the_tag_of_a_private_story_that_the_merger_cannot_read(
 
     assert contributor.get_json(story_path)["person_ids"] == [rose["id"]]
     assert owner.get(story_path).status_code == 404
+
+
+def test_merge_moves_skipped_and_answered_questions(owner, circle_path, rose):
+    duplicate = owner.create_person(circle_path, "Rosie", birth=build_date(1937, 1, 20))
+    duplicate_path = f"{circle_path}/people/{duplicate['id']}"
+    skipped, answered, *_ = owner.get_json(f"{duplicate_path}/questions")["open_questions"]
+    owner.put(f"{duplicate_path}/skipped-questions/{skipped['id']}").raise_for_status()
+    owner.post_json(
+        f"{circle_path}/stories",
+        title="Cello",
+        body="At six.",
+        kind="memory",
+        visibility="circle",
+        question_id=answered["id"],
+        question_person_id=duplicate["id"],
+    )
+
+    merge_people(owner, circle_path, rose, duplicate)
+
+    questions = owner.get_json(f"{circle_path}/people/{rose['id']}/questions")
+    assert (questions["skipped_count"], questions["answered_count"]) == (1, 1)
+
+
+def test_merge_gives_a_contributor_no_right_to_edit_a_moved_date(owner, contributor, circle_path):
+    person, duplicate = (contributor.create_person(circle_path, name) for name in ("Ann", "Annie"))
+    owner.post_json(
+        f"{circle_path}/dates",
+        kind="event",
+        title="Name day",
+        rule_type="fixed",
+        rule={"month": 1, "day": 25},
+        person_id=duplicate["id"],
+    )
+
+    merge_people(contributor, circle_path, person, duplicate)
+
+    [event] = contributor.get_json(f"{circle_path}/dates")
+    assert (event["person_id"], event["can_edit"]) == (person["id"], False)
 
 
 def test_merge_moves_a_members_own_person(owner, editor, circle_path, rose, duplicate):
