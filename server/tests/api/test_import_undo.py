@@ -42,6 +42,32 @@ def test_undone_person_can_be_restored(owner, circle_path, import_result, anna):
     assert list(get_people_by_first_name(owner, circle_path)) == ["Anna"]
 
 
+def test_undone_anniversary_can_be_restored_with_its_couple(owner, circle_path, import_result):
+    people = get_people_by_first_name(owner, circle_path)
+    dates = owner.get_json(f"{circle_path}/dates")
+    anniversary = next(event for event in dates if event["kind"] == "anniversary")
+    labels = list_january_labels(owner, circle_path)
+    undo_import(owner, circle_path, import_result)
+
+    for person in people.values():
+        owner.post_json(f"{circle_path}/people/{person['id']}/restore")
+    response = owner.post(f"{circle_path}/dates/{anniversary['id']}/restore")
+
+    assert response.is_success
+    assert list_january_labels(owner, circle_path) == labels
+
+
+def test_undo_by_a_demoted_editor_leaves_the_people_of_others_unchanged(owner, editor, circle_path):
+    owner.create_person(circle_path, "Ann", last_name="Lee", birth=build_date(1980, 4, 15))
+    result = import_file(editor, circle_path, "Name,Birthday,Phone\nAnn Lee,1980-04-15,555 0101")
+    owner.patch(f"{circle_path}/members/{editor.id}", json={"role": "contributor"})
+
+    undo_import(editor, circle_path, result)
+
+    ann = get_people_by_first_name(owner, circle_path)["Ann"]
+    assert owner.get_json(f"{circle_path}/people/{ann['id']}")["phone"] == "555 0101"
+
+
 def test_undo_keeps_a_person_edited_since(owner, circle_path, import_result, anna):
     owner.patch(f"{circle_path}/people/{anna['id']}", json={"phone": "555 0101"})
 

@@ -2,13 +2,14 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from rowan.authorization import Viewer
+from rowan.authorization import Viewer, can_edit_record
 from rowan.domain.imports.records import PersonFields
 from rowan.domain.occurrences import PERSON_DATE_KINDS
 from rowan.errors import ConflictError
@@ -46,7 +47,7 @@ def undo_import(session: Session, viewer: Viewer, import_id: UUID) -> ImportUndo
     removed_ids, result = _find_removable_people(session, viewer, changes, relations)
     for batch in _split_into_batches(list(removed_ids)):
         soft_delete_people(session, batch, viewer.now)
-    _delete_relations(session, changes, relations, removed_ids)
+    _delete_relations(session, changes, relations, removed_ids, viewer.now)
     _clear_filled_fields(session, viewer, changes)
     session.execute(
         delete(PersonSource).where(
@@ -132,8 +133,12 @@ def _delete_relations(
     changes: ImportChanges,
     relations: list[_RelationState],
     removed_person_ids: set[UUID],
+    now: datetime,
 ) -> None:
-    """Delete the imported relations and anniversaries that deleting people leaves behind."""
+    """Remove the imported relations and anniversaries that deleting people leaves behind.
+
+    As when a member removes a relation, its anniversary goes to Recently deleted.
+    """
     unchanged = [relation for relation in relations if relation.is_unchanged]
     ids_between_existing_people = [
         relation.id for relation in unchanged if changes.person_ids.isdisjoint(relation.person_ids)
@@ -144,7 +149,11 @@ def _delete_relations(
         if removed_person_ids.intersection(relation.person_ids)
     ]
     for batch in _split_into_batches(ids_between_existing_people + soft_deleted_ids):
-        session.execute(delete(DateEvent).where(DateEvent.relation_id.in_(batch)))
+        session.execute(
+            update(DateEvent)
+            .where(DateEvent.relation_id.in_(batch))
+            .values(deleted_at=now, updated_at=now)
+        )
     for batch in _split_into_batches(ids_between_existing_people):
         session.execute(delete(Relation).where(Relation.id.in_(batch)))
 
@@ -154,7 +163,7 @@ def _clear_filled_fields(session: Session, viewer: Viewer, changes: ImportChange
     people = session.scalars(select(Person).where(Person.id.in_(changes.filled_fields))).all()
     for person in people:
         filled_fields = changes.filled_fields[person.id]
-        if person.version == filled_fields.version:
+        if person.version == filled_fields.version and can_edit_record(viewer, person.created_by):
             person.mark_updated(viewer.now)
             for name in filled_fields.field_names:
                 setattr(person, name, getattr(empty_fields, name))
