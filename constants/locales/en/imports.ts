@@ -124,9 +124,10 @@ export const imports = {
     invalid_line: "We couldn't read this line.",
     invalid_date: "We couldn't read the date “%{value}”, so it is left out.",
     future_date: 'A date in the future is left out.',
+    future_birth_year: 'In %{value} this birthday is still to come, so we kept it without a year.',
     death_before_birth: 'The date of death is before the birth, so it is left out.',
     name_truncated: 'The name is shortened to 100 characters.',
-    invalid_phone: 'The phone number is too long, so it is left out.',
+    invalid_phone: "We couldn't read the phone number, so it is left out.",
     unknown_reference: 'A link points to a record that is missing from the file.',
     duplicate_reference: 'Shares the number %{value} with someone else, so check their family.',
     relation_self_link: 'A link to themselves is left out.',
@@ -148,7 +149,7 @@ export const imports = {
     action: 'Undo this import',
     title: 'Undo this import?',
     message:
-      'The people it added move to Recently deleted. Anyone who has been edited or linked since then stays.',
+      'The people and wedding dates it added move to Recently deleted. Anyone who has been edited or linked since then stays.',
     confirm: 'Undo import',
     cancel: 'Keep it',
     done: 'Import undone',
@@ -159,7 +160,7 @@ export const imports = {
   },
   export: {
     title: 'Export the family tree',
-    subtitle: 'A GEDCOM file for other apps',
+    subtitle: 'GEDCOM for other apps. No stories, photos or custom dates.',
     preparing: 'Preparing the file…',
   },
   merge: {

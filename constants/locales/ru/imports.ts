@@ -72,7 +72,8 @@ export const imports: RussianCatalog<typeof english> = {
   },
   dateOrder: {
     title: '%{date} — это какой день?',
-    message: 'Даты в файле можно прочитать двумя способами. Ваш ответ применим ко всем.',
+    message:
+      'Даты в файле можно прочитать двумя способами. Мы прочитаем их все так, как вы ответите.',
     dayFirst: 'Сначала день',
     monthFirst: 'Сначала месяц',
   },
@@ -115,7 +116,7 @@ export const imports: RussianCatalog<typeof english> = {
   match: {
     hint: 'Если это тот же человек, мы только заполним пустые поля и ничего не заменим.',
     kinds: {
-      already_imported: 'Уже загружали',
+      already_imported: 'Уже загружали раньше',
       identical: 'Совпали имя и дата рождения',
       probable: 'Похоже, это один человек',
       possible: 'Совпало имя',
@@ -158,9 +159,10 @@ export const imports: RussianCatalog<typeof english> = {
     invalid_line: 'Не удалось прочитать эту строку.',
     invalid_date: 'Не удалось прочитать дату «%{value}», она пропущена.',
     future_date: 'Дата из будущего пропущена.',
+    future_birth_year: 'В %{value} году этот день ещё не наступил, поэтому сохраним его без года.',
     death_before_birth: 'Дата смерти раньше даты рождения, она пропущена.',
     name_truncated: 'Имя сокращено до 100 знаков.',
-    invalid_phone: 'Номер телефона слишком длинный, он пропущен.',
+    invalid_phone: 'Не удалось прочитать номер телефона, он пропущен.',
     unknown_reference: 'Связь ведёт к записи, которой нет в файле.',
     duplicate_reference: 'Номер %{value} есть и у другой записи. Проверьте родственные связи.',
     relation_self_link: 'Связь человека с самим собой пропущена.',
@@ -170,7 +172,7 @@ export const imports: RussianCatalog<typeof english> = {
   },
   committing: {
     title: 'Добавляем в ваш круг',
-    message: 'Большой семье нужно немного времени.',
+    message: 'Если семья большая, придётся немного подождать.',
   },
   result: {
     added: {
@@ -186,7 +188,7 @@ export const imports: RussianCatalog<typeof english> = {
     action: 'Отменить импорт',
     title: 'Отменить этот импорт?',
     message:
-      'Добавленные люди попадут в «Недавно удалённые». Те, кого с тех пор изменили или с кем-то связали, останутся.',
+      'Добавленные люди и даты свадеб попадут в «Недавно удалённые». Те, кого с тех пор изменили или с кем-то связали, останутся.',
     confirm: 'Да, отменить',
     cancel: 'Оставить',
     done: 'Импорт отменён',
@@ -198,7 +200,7 @@ export const imports: RussianCatalog<typeof english> = {
   },
   export: {
     title: 'Выгрузить древо',
-    subtitle: 'Файл GEDCOM для других программ',
+    subtitle: 'Файл GEDCOM. Без историй, фото и ваших событий.',
     preparing: 'Готовим файл…',
   },
   merge: {

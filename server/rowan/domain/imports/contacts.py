@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from datetime import date
 
+from rowan.domain.date_value import DateValue
 from rowan.domain.imports.records import (
     ImportProblem,
     ImportSource,
@@ -48,7 +49,8 @@ def add_list_entries(parsed: ParsedImport, entries: list[PersonFields], today: d
     check_person_count(len(entries))
     source_keys: set[str] = set()
     for entry in entries:
-        fields = validate_person_fields(_remove_placeholder_year(entry), today, parsed.problems)
+        fields = _remove_future_year(_remove_placeholder_year(entry), today, parsed.problems)
+        fields = validate_person_fields(fields, today, parsed.problems)
         source_key = compute_source_key(fields.full_name, fields.birth, fields.phone)
         if source_key in source_keys:
             parsed.problems.append(ImportProblem(ProblemCode.DUPLICATE_RECORD, fields.full_name))
@@ -81,3 +83,14 @@ def _remove_placeholder_year(fields: PersonFields) -> PersonFields:
     if birth and birth.day and birth.year == _PLACEHOLDER_YEAR:
         return replace(fields, birth=replace(birth, year=None))
     return fields
+
+
+def _remove_future_year(
+    fields: PersonFields, today: date, problems: list[ImportProblem]
+) -> PersonFields:
+    """Spreadsheets and address books add the current year to a birthday typed without one."""
+    birth = fields.birth
+    if not birth or not birth.day or not DateValue.from_date(today).is_before(birth):
+        return fields
+    problems.append(ImportProblem(ProblemCode.FUTURE_BIRTH_YEAR, fields.full_name, str(birth.year)))
+    return replace(fields, birth=replace(birth, year=None))

@@ -1,5 +1,6 @@
 """Reads people from a CSV file saved by Excel, Google Sheets or Google Contacts."""
 
+import re
 from dataclasses import dataclass, field, replace
 from datetime import date
 
@@ -29,7 +30,23 @@ _GENDERS = {
     **dict.fromkeys(("f", "female", "woman", "ж", "жен", "женский"), Gender.FEMALE),
 }
 # "0/0/00" is how Outlook writes a missing date.
-_MISSING_VALUES = {"", "-", "–", "—", "?", "n/a", "na", "#n/a", "null", "unknown", "нет", "0/0/00"}
+_MISSING_VALUES = {
+    "",
+    "-",
+    "–",
+    "—",
+    "?",
+    "n/a",
+    "na",
+    "#n/a",
+    "null",
+    "unknown",
+    "tbd",
+    "нет",
+    "неизвестно",
+    "0/0/00",
+}
+_FULL_YEAR = re.compile(r"\d{4}")
 _GOOGLE_VALUE_SEPARATOR = " ::: "
 
 
@@ -71,15 +88,15 @@ class _RowReader:
                 raise _InvalidRowError(ProblemCode.ROW_WITH_EXTRA_CELLS)
             if not any(character.isalpha() for character in name.full_name):
                 raise _InvalidRowError(ProblemCode.ROW_WITHOUT_NAME)
-            birth = self._read_date(row, Column.BIRTH)
-            death = self._read_date(row, Column.DEATH)
+            birth = self._read_birth(row)
+            death = self._parse_date(row, self._get_value(row, Column.DEATH), self.date_order)
         except _InvalidRowError as error:
             self.problems.append(
                 ImportProblem(error.code, name.full_name or None, error.value, row.number)
             )
             return None
 
-        birth_text = self._get_value(row, Column.BIRTH)
+        birth_text = self._join_values(row, Column.BIRTH, Column.BIRTH_YEAR)
         if birth and is_century_ambiguous(birth_text, birth, self.today):
             self.problems.append(
                 ImportProblem(
@@ -88,7 +105,7 @@ class _RowReader:
             )
         return replace(
             name,
-            birth_last_name=self._get_value(row, Column.BIRTH_LAST_NAME),
+            birth_last_name=self._get_value(row, Column.BIRTH_LAST_NAME) or name.birth_last_name,
             gender=_GENDERS.get(self._get_value(row, Column.GENDER).casefold().rstrip(".")),
             birth=birth,
             death=death,
@@ -101,6 +118,9 @@ class _RowReader:
         is_name_part = column in (Column.FIRST_NAME, Column.LAST_NAME)
         is_missing = value.casefold() in _MISSING_VALUES and not (is_name_part and value.isalpha())
         return "" if is_missing else value
+
+    def _join_values(self, row: CsvRow, *columns: Column) -> str:
+        return " ".join(filter(None, (self._get_value(row, column) for column in columns)))
 
     def _read_name(self, row: CsvRow) -> PersonFields:
         name = self._get_value(row, Column.NAME)
@@ -117,12 +137,34 @@ class _RowReader:
         reversed_name = self._get_value(row, Column.NAME_WITH_LAST_NAME_FIRST)
         return split_full_name(reversed_name, is_last_name_first=True)
 
-    def _read_date(self, row: CsvRow, column: Column) -> DateValue | None:
-        text = self._get_value(row, column)
+    def _read_birth(self, row: CsvRow) -> DateValue | None:
+        if Column.BIRTH not in self.table.column_indexes:
+            return self._read_birth_parts(row)
+
+        birthday = self._parse_date(row, self._get_value(row, Column.BIRTH), self.date_order)
+        year_text = self._get_value(row, Column.BIRTH_YEAR)
+        if birthday is None:
+            return self._parse_date(row, year_text, self.date_order)
+        if birthday.month is None or not _FULL_YEAR.fullmatch(year_text):
+            return birthday
+        # The year column has priority: a spreadsheet adds the current year to a typed "15 April".
+        try:
+            return replace(birthday, year=int(year_text))
+        except ValueError as error:
+            raise _InvalidRowError(ProblemCode.ROW_WITH_INVALID_DATE, year_text) from error
+
+    def _read_birth_parts(self, row: CsvRow) -> DateValue | None:
+        text = self._join_values(row, Column.BIRTH_DAY, Column.BIRTH_MONTH, Column.BIRTH_YEAR)
+        # Without a month, day 5 of 1980 would be read as May 1980.
+        if self._get_value(row, Column.BIRTH_DAY) and not self._get_value(row, Column.BIRTH_MONTH):
+            raise _InvalidRowError(ProblemCode.ROW_WITH_INVALID_DATE, text)
+        return self._parse_date(row, text, DateOrder.DAY_FIRST)
+
+    def _parse_date(self, row: CsvRow, text: str, order: DateOrder | None) -> DateValue | None:
         if not text:
             return None
         try:
-            return parse_written_date(text, self.date_order, self.today)
+            return parse_written_date(text, order, self.today)
         except AmbiguousDateError as error:
             raise InvalidImportError(
                 "import_date_order_required",

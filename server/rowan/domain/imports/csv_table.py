@@ -24,14 +24,17 @@ class Column(Enum):
     BIRTH_LAST_NAME = auto()
     GENDER = auto()
     BIRTH = auto()
+    BIRTH_DAY = auto()
+    BIRTH_MONTH = auto()
+    BIRTH_YEAR = auto()
     DEATH = auto()
     PHONE = auto()
 
 
 # Headers are compared in lower case, without spaces, punctuation or a hint in parentheses.
 _HEADERS = {
-    Column.NAME: "name names fullname displayname person contact who "
-    "имя полноеимя имяфамилия имяифамилия именинник контакт кто",
+    Column.NAME: "name names fullname displayname person contact who yourname "
+    "имя полноеимя имяфамилия имяифамилия именинник контакт кто вашеимя",
     Column.NAME_WITH_LAST_NAME_FIRST: "фио фамилияимя фамилияиимя фамилияимяотчество сотрудник",
     Column.FIRST_NAME: "firstname first givenname forename",
     Column.MIDDLE_NAME: "middlename middle additionalname patronymic отчество второеимя",
@@ -39,11 +42,14 @@ _HEADERS = {
     Column.BIRTH_LAST_NAME: "maidenname birthname lastnameatbirth "
     "девичьяфамилия фамилияприрождении",
     Column.GENDER: "gender sex пол",
-    Column.BIRTH: "birthday birthdays birthdate dateofbirth dob born birth bday birthyear "
-    "yearofbirth date деньрождения датарождения годрождения др родился дата",
+    Column.BIRTH: "birthday birthdays birthdate dateofbirth dob born birth bday date "
+    "yourbirthday деньрождения датарождения др родился дата вашадатарождения вашденьрождения",
+    Column.BIRTH_DAY: "day dayofbirth день число",
+    Column.BIRTH_MONTH: "month birthmonth monthofbirth месяц месяцрождения",
+    Column.BIRTH_YEAR: "year birthyear yearofbirth год годрождения",
     Column.DEATH: "death died deathdate dateofdeath датасмерти годсмерти умер",
-    Column.PHONE: "phone phonenumber phone1value mobile mobilephone telephone "
-    "телефон номертелефона мобильный мобильныйтелефон",
+    Column.PHONE: "phone phonenumber phone1value mobile mobilephone telephone tel cell "
+    "cellphone телефон тел номертелефона мобильный мобильныйтелефон",
 }
 _COLUMN_BY_HEADER = {
     header: column for column, headers in _HEADERS.items() for header in headers.split()
@@ -132,4 +138,13 @@ def _map_columns(header: CsvRow) -> dict[Column, int]:
     for index, key in sorted(enumerate(keys), key=lambda item: item[1] in _GENERIC_DATE_HEADERS):
         if key in _COLUMN_BY_HEADER:
             column_indexes.setdefault(_COLUMN_BY_HEADER[key], index)
+    _resolve_birth_columns(column_indexes)
     return column_indexes
+
+
+def _resolve_birth_columns(column_indexes: dict[Column, int]) -> None:
+    """Read the day and month either from one column or from a pair, and ignore the others."""
+    has_pair = {Column.BIRTH_DAY, Column.BIRTH_MONTH} <= column_indexes.keys()
+    if Column.BIRTH in column_indexes or not has_pair:
+        column_indexes.pop(Column.BIRTH_DAY, None)
+        column_indexes.pop(Column.BIRTH_MONTH, None)

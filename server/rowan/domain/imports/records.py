@@ -26,6 +26,7 @@ class ProblemCode(StrEnum):
     INVALID_LINE = "invalid_line"
     INVALID_DATE = "invalid_date"
     FUTURE_DATE = "future_date"
+    FUTURE_BIRTH_YEAR = "future_birth_year"
     DEATH_BEFORE_BIRTH = "death_before_birth"
     NAME_TRUNCATED = "name_truncated"
     INVALID_PHONE = "invalid_phone"

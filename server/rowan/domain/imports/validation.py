@@ -16,6 +16,8 @@ from rowan.domain.limits import MAX_NAME_LENGTH, MAX_PEOPLE_PER_CIRCLE, MAX_PHON
 
 # Control characters, zero-width spaces, byte order marks and unpaired surrogates.
 _INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff\ud800-\udfff]")
+# Excel saves 79161234567 as 7,91612E+10, which has lost its last digits.
+_SCIENTIFIC_NOTATION = re.compile(r"\d[.,]?\d*E\+\d+")
 
 
 def clean_text(text: str | None) -> str:
@@ -60,7 +62,7 @@ def validate_person_fields(
         death = None
 
     phone = fields.phone or None
-    if phone and len(phone) > MAX_PHONE_LENGTH:
+    if phone and (len(phone) > MAX_PHONE_LENGTH or _SCIENTIFIC_NOTATION.fullmatch(phone)):
         report_problem(ProblemCode.INVALID_PHONE)
         phone = None
 

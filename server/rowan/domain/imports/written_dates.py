@@ -31,6 +31,7 @@ _ISO_YEARLESS = re.compile(r"--(\d\d)-?(\d\d)")
 _MONTH_AND_YEAR = re.compile(rf"(\d\d?){_SEPARATOR}(\d{{4}})")
 _YEAR_LAST = re.compile(rf"(\d\d?){_SEPARATOR}(\d\d?)(?:{_SEPARATOR}(\d{{4}}|\d\d))?")
 _SERIAL_NUMBER = re.compile(r"\d{5}")
+_RUSSIAN_ORDINAL_ENDING = re.compile(r"(?<=\d)-?(?:о?е|о?го)\b")
 _FULL_YEAR = re.compile(r"\d{4}")
 _LETTERS = re.compile(r"[^\W\d]{3}")
 
@@ -132,7 +133,7 @@ def _move_to_past_century(value: DateValue, today: date) -> DateValue:
 
 
 def _parse_with_month_name(text: str, today: date) -> DateValue:
-    result = _get_date_parser().get_date_data(text)
+    result = _get_date_parser().get_date_data(_RUSSIAN_ORDINAL_ENDING.sub("", text))
     if result.date_obj is None or "month" not in result.parts:
         raise ValueError(f"{text!r} is not a date")
     value = build_date_value(

@@ -34,6 +34,7 @@ def read_births(*texts, date_order=None):
         "sep=;\nName;Birthday (DD/MM/YYYY)\nAnn Lee;15/04/1980\n",
         "Family birthdays,\n,\nName,Birthday\n,\nAnn Lee,1980-04-15\n\n",
         'Full name, DOB\n"Lee, Ann", "April 15, 1980"\n',
+        "Timestamp,Your name,Your birthday\n1/5/2027 10:00:00,Ann Lee,4/15/1980\n",
         "Name,Surname,Born\nAnn,Lee,15-Apr-80\n",
         "Name,Birthday\nAnn Lee,1980-04-15\nName,Birthday\n",
     ],
@@ -81,6 +82,7 @@ def test_google_contacts_export_is_read():
     [
         ("15 апреля 1980 г.", APRIL_15_1980),
         ("1980-04-15 00:00:00", APRIL_15_1980),
+        ("15-е апреля 1980", APRIL_15_1980),
         ("19800415", APRIL_15_1980),
         ("29326", APRIL_15_1980),
         ("15.04.80", APRIL_15_1980),
@@ -154,8 +156,44 @@ def test_unknown_column_with_values_is_reported():
     ]
 
 
-def test_future_birth_is_left_out_and_reported():
-    parsed = read_csv("Name,Birthday\nAnn Lee,2080-04-15\n")
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Name,Day,Month,Year\nAnn,15,April,1980", APRIL_15_1980),
+        ("Имя;Месяц;Число;Год рождения\nАнна;апрель;15;1980", APRIL_15_1980),
+        ("Name,Month,Day,Year\nAnn,5,3,", DateValue(DatePrecision.DAY, None, 5, 3)),
+        ("Name,Year of birth,Birthday\nAnn,1980,April 15", APRIL_15_1980),
+        ("Name,Birthday,Year\nAnn,4/15/2026,1980", APRIL_15_1980),
+        ("Name,Birthday,Birth year\nAnn,,1934", DateValue(DatePrecision.YEAR, 1934)),
+        ("Name,Month,Day,Birthday\nAnn,April,Tuesday,4/15/1980", APRIL_15_1980),
+    ],
+)
+def test_birth_is_read_from_several_columns(text, expected):
+    assert read_people(text)[0].birth == expected
+
+
+def test_day_without_a_month_is_not_read_as_a_month():
+    problems = read_csv("Name,Day,Month,Year\nAnn,5,,1980").problems
+
+    assert [problem.code for problem in problems] == ["row_with_invalid_date"]
+
+
+def test_birthday_in_a_future_year_is_kept_without_the_year():
+    parsed = read_csv("Name,Birthday\nAnn Lee,12/25/2027\n")
+
+    assert parsed.people[0].fields.birth == DateValue(DatePrecision.DAY, None, 12, 25)
+    assert [problem.code for problem in parsed.problems] == ["future_birth_year"]
+
+
+def test_phone_in_scientific_notation_is_left_out_and_reported():
+    parsed = read_csv("Name;Phone\nAnn Lee;7,91612E+10\n")
+
+    assert parsed.people[0].fields.phone is None
+    assert [problem.code for problem in parsed.problems] == ["invalid_phone"]
+
+
+def test_future_birth_without_a_day_is_left_out_and_reported():
+    parsed = read_csv("Name,Birthday\nAnn Lee,2080\n")
 
     assert parsed.people[0].fields.birth is None
     assert [problem.code for problem in parsed.problems] == ["future_date"]
