@@ -7,7 +7,7 @@ import { usePalette } from '@/lib/usePalette';
 type ImportProgressProps = {
   title: string;
   message: string;
-  /** From 0 to 1. Omitted while the server works, which reports no progress. */
+  /** From 0 to 1. Omitted while the amount of work is unknown. */
   progress?: number;
 };
 

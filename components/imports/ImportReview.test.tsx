@@ -85,3 +85,15 @@ it('says how many edited people an undo kept', async () => {
     await screen.findByText('Import undone. 1 person changed since then was kept.'),
   ).toBeOnTheScreen();
 });
+
+it('shows the progress that the server reports during the commit', async () => {
+  const { api } = renderReview();
+  api.setRoutes({
+    [COMMIT]: () => new Promise(() => {}),
+    'GET /circles/:circleId/imports/:importId/progress': { fraction: 0.4 },
+  });
+
+  await press('button', 'Add 1 person');
+
+  expect(await screen.findByRole('progressbar', { value: { now: 40 } })).toBeOnTheScreen();
+});

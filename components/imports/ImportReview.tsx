@@ -6,7 +6,7 @@ import { useTranslation } from '@/lib/i18n';
 import { useCommitImport } from '@/lib/queries/imports';
 import type { ImportMatchRead, ImportPreview, ImportResult } from '@/services/api';
 
-import { ImportProgress } from './ImportProgress';
+import { CommitProgress } from './CommitProgress';
 import { ImportResultScreen } from './ImportResultScreen';
 import { ReviewList } from './ReviewList';
 
@@ -53,14 +53,7 @@ export function ImportReview({ preview, onBack }: ImportReviewProps): ReactEleme
     return <ImportResultScreen result={result} onUndone={onBack} />;
   }
   if (commitImport.isPending) {
-    return (
-      <Screen>
-        <ImportProgress
-          title={t('imports.committing.title')}
-          message={t('imports.committing.message')}
-        />
-      </Screen>
-    );
+    return <CommitProgress importId={preview.id} />;
   }
 
   const commitLabel =

@@ -68,6 +68,19 @@ test('files that need attention', async ({ page, t, demo, openApp, capture }) =>
   await capture('import-progress');
 });
 
+test('commit in progress', async ({ page, t, demo, openApp, capture }) => {
+  await openApp({ ...demo, path: '/import/file' });
+  // The commit is never answered.
+  await page.route('**/commit', () => {});
+  await page.route('**/progress', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { fraction: 0.6 } }),
+  );
+  await chooseImportFile(page, t('imports.file.choose'), 'Name\nZelda Quill');
+  await page.getByRole('button', { name: t('imports.review.add', { count: 1 }) }).click();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '60');
+  await capture('import-commit-progress');
+});
+
 test('merge', async ({ page, t, createUser, openApp, capture }) => {
   const user = await createUser();
   const circleId = await createCircle(user);

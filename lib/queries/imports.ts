@@ -5,6 +5,7 @@ import { useActiveCircle } from '@/lib/session/activeCircle';
 import {
   commitImport,
   exportGedcom,
+  getCommitProgress,
   listImports,
   mergePeople,
   previewContactsImport,
@@ -27,6 +28,7 @@ import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 /** A circle of 20,000 people takes longer than an ordinary request may. */
 const BULK_TIMEOUT_MS = 180_000;
+const PROGRESS_INTERVAL_MS = 500;
 
 type FilePreviewRequest = {
   file: LocalFile;
@@ -95,6 +97,21 @@ export function useCommitImport(importId: string): ApiMutation<ImportResult, Imp
       return (await commitImport({ path, body: { decisions }, timeout: BULK_TIMEOUT_MS })).data;
     },
     invalidates: getDependentKeys(circleId),
+  });
+}
+
+/** Polls the share of a running commit that is written, from 0 to 1. */
+export function useCommitProgress(importId: string): UseQueryResult<number> {
+  const { id: circleId } = useActiveCircle();
+  return useQuery({
+    queryKey: ['commitProgress', importId],
+    async queryFn() {
+      const path = { circle_id: circleId, import_id: importId };
+      return (await getCommitProgress({ path })).data.fraction;
+    },
+    refetchInterval: PROGRESS_INTERVAL_MS,
+    gcTime: 0,
+    meta: { isPersisted: false },
   });
 }
 

@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 
 from rowan.clock import Clock
 from rowan.database import Database
+from rowan.domain.imports.progress import CommitProgress
 from rowan.gateways.email import EmailGateway
 from rowan.gateways.photo_storage import PhotoStorage
 from rowan.gateways.telegram import TelegramGateway
@@ -19,6 +20,7 @@ class AppContext:
     email_gateway: EmailGateway
     telegram_gateway: TelegramGateway
     photo_storage: PhotoStorage
+    commit_progress: CommitProgress = field(default_factory=CommitProgress)
     shutdown_requested: threading.Event = field(default_factory=threading.Event)
 
 

@@ -1,7 +1,8 @@
 from http import HTTPStatus
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Depends, UploadFile
 from fastapi.responses import JSONResponse, PlainTextResponse
 
 from rowan.api.dependencies import Context, CurrentViewer, DbSession, DetachedViewer
@@ -15,6 +16,7 @@ from rowan.schemas.imports import (
     ImportCommit,
     ImportErrorResponse,
     ImportPreview,
+    ImportProgressRead,
     ImportResult,
     ImportUndoResult,
     PersonMerge,
@@ -55,12 +57,30 @@ def preview_contacts_import(
     return preview.create_preview(context.database, viewer, parsed)
 
 
+def prepare_commit(
+    import_id: UUID, payload: ImportCommit, context: Context, viewer: DetachedViewer
+) -> commit.PreparedCommit | None:
+    return commit.prepare_commit(context.database, viewer, import_id, payload.decisions)
+
+
 @router.post("/imports/{import_id}/commit", max_body_size=MAX_IMPORT_BYTES)
 def commit_import(
-    import_id: UUID, payload: ImportCommit, session: DbSession, viewer: CurrentViewer
+    import_id: UUID,
+    # Dependencies run in this order, so the plan is ready before `session` takes the write lock.
+    prepared: Annotated[commit.PreparedCommit | None, Depends(prepare_commit)],
+    session: DbSession,
+    viewer: CurrentViewer,
+    context: Context,
 ) -> ImportResult:
     """A repeated request returns the first one's result."""
-    return commit.commit_import(session, viewer, import_id, payload.decisions)
+    return commit.commit_import(session, viewer, import_id, prepared, context.commit_progress)
+
+
+@router.get("/imports/{import_id}/progress")
+def get_commit_progress(
+    import_id: UUID, session: DbSession, viewer: CurrentViewer, context: Context
+) -> ImportProgressRead:
+    return commit.get_commit_progress(session, viewer, import_id, context.commit_progress)
 
 
 @router.post("/imports/{import_id}/undo")

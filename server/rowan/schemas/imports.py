@@ -82,6 +82,10 @@ class ImportCommit(RequestSchema):
     decisions: list[ImportDecision] = Field(default=[], max_length=MAX_PEOPLE_PER_CIRCLE)
 
 
+class ImportProgressRead(ResponseSchema):
+    fraction: float = Field(description="0 until the commit writes rows, and 1 once it is done.")
+
+
 class ImportResult(ImportCounts):
     id: UUID
     source: ImportSource

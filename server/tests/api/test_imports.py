@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from rowan.services.imports import commit
 from rowan.services.imports.storage import delete_expired_previews
 from tests.support.api_user import build_date
 from tests.support.imports import (
@@ -87,6 +88,42 @@ def test_two_previews_of_a_file_add_its_people_once(owner, editor, circle_path):
     commit_preview(editor, circle_path, second)
 
     assert len(owner.get_json(f"{circle_path}/people")) == 4
+
+
+def test_person_added_between_planning_and_writing_is_matched(owner, circle_path, monkeypatch):
+    preview = preview_file(owner, circle_path, "Name,Birthday\nAnn Lee,1980-04-15")
+    prepare_commit = commit.prepare_commit
+
+    def prepare_commit_and_add_person(*arguments):
+        prepared = prepare_commit(*arguments)
+        owner.create_person(circle_path, "Ann", last_name="Lee", birth=build_date(1980, 4, 15))
+        return prepared
+
+    monkeypatch.setattr(commit, "prepare_commit", prepare_commit_and_add_person)
+
+    assert commit_preview(owner, circle_path, preview)["added_person_count"] == 0
+
+
+def test_progress_is_readable_before_during_and_after_a_commit(owner, circle_path, monkeypatch):
+    preview = preview_file(owner, circle_path, "Name,Birthday\nAnn Lee,1980-04-15")
+    insert_relations = commit.insert_relations
+    fractions = []
+
+    def record_progress():
+        progress = owner.get_json(f"{circle_path}/imports/{preview['id']}/progress")
+        fractions.append(progress["fraction"])
+
+    def record_progress_and_insert_relations(*arguments):
+        record_progress()
+        return insert_relations(*arguments)
+
+    monkeypatch.setattr(commit, "insert_relations", record_progress_and_insert_relations)
+
+    record_progress()
+    commit_preview(owner, circle_path, preview)
+    record_progress()
+
+    assert fractions == [0, pytest.approx(2 / 3), 1]
 
 
 def test_repeated_commit_returns_the_first_result(owner, circle_path):

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from rowan.authorization import Viewer
 from rowan.domain.enums import DateKind
 from rowan.domain.imports.plan import CircleSnapshot, ImportPlan
+from rowan.domain.imports.progress import RowCounter
 from rowan.domain.imports.records import PERSON_FIELD_NAMES, PersonFields
 from rowan.domain.limits import MAX_NAME_LENGTH
 from rowan.models.base import Base
@@ -26,14 +27,23 @@ Row = dict[str, Any]
 _ROWS_PER_STATEMENT = 5_000
 
 
-def insert_rows(session: Session, model: type[Base], rows: Iterable[Row]) -> None:
+def count_max_rows(plan: ImportPlan) -> int:
+    """Assume a source for every record and a birthday for every new person."""
+    person_row_count = len(plan.person_ids) + 2 * len(plan.new_people) + len(plan.placeholder_ids)
+    return person_row_count + len(plan.links) + len(plan.weddings)
+
+
+def insert_rows(
+    session: Session, model: type[Base], rows: Iterable[Row], counter: RowCounter
+) -> None:
     statement = insert(Base.metadata.tables[model.__tablename__])
     iterator = iter(rows)
     while batch := list(islice(iterator, _ROWS_PER_STATEMENT)):
         session.execute(statement, batch)
+        counter.written_row_count += len(batch)
 
 
-def insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
+def insert_people(session: Session, viewer: Viewer, plan: ImportPlan, counter: RowCounter) -> None:
     people = plan.new_people | dict.fromkeys(plan.placeholder_ids, PersonFields())
     person_rows = (
         build_record_values(viewer, person_id)
@@ -42,7 +52,7 @@ def insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
         | {"is_placeholder": person_id not in plan.new_people}
         for person_id, fields in people.items()
     )
-    insert_rows(session, Person, person_rows)
+    insert_rows(session, Person, person_rows, counter)
 
     birthday_rows = (
         build_record_values(viewer)
@@ -51,11 +61,11 @@ def insert_people(session: Session, viewer: Viewer, plan: ImportPlan) -> None:
         for person_id, fields in people.items()
         if (rule := build_fixed_rule(fields.birth))
     )
-    insert_rows(session, DateEvent, birthday_rows)
+    insert_rows(session, DateEvent, birthday_rows, counter)
 
 
 def insert_relations(
-    session: Session, viewer: Viewer, plan: ImportPlan, circle: CircleSnapshot
+    session: Session, viewer: Viewer, plan: ImportPlan, circle: CircleSnapshot, counter: RowCounter
 ) -> set[UUID]:
     """Insert relations and their anniversaries, and return the IDs of the relations."""
     relation_ids = {link: uuid4() for link in plan.links}
@@ -63,7 +73,7 @@ def insert_relations(
         build_record_values(viewer, relation_id) | link._asdict()
         for link, relation_id in relation_ids.items()
     )
-    insert_rows(session, Relation, relation_rows)
+    insert_rows(session, Relation, relation_rows, counter)
 
     people = {**circle.people, **plan.new_people}
     anniversary_rows = (
@@ -77,7 +87,7 @@ def insert_relations(
         }
         for link, wedding in plan.weddings.items()
     )
-    insert_rows(session, DateEvent, anniversary_rows)
+    insert_rows(session, DateEvent, anniversary_rows, counter)
     return set(relation_ids.values())
 
 
