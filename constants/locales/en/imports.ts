@@ -149,7 +149,7 @@ export const imports = {
     action: 'Undo this import',
     title: 'Undo this import?',
     message:
-      'The people and wedding dates it added move to Recently deleted. Anyone who has been edited or linked since then stays.',
+      'The people it added move to Recently deleted. Anyone who has been edited or linked since then stays.',
     confirm: 'Undo import',
     cancel: 'Keep it',
     done: 'Import undone',

@@ -47,7 +47,7 @@ def undo_import(session: Session, viewer: Viewer, import_id: UUID) -> ImportUndo
     removed_ids, result = _find_removable_people(session, viewer, changes, relations)
     for batch in _split_into_batches(list(removed_ids)):
         soft_delete_people(session, batch, viewer.now)
-    _delete_relations(session, changes, relations, removed_ids, viewer.now)
+    _delete_relations_of_existing_people(session, changes, relations, viewer.now)
     _clear_filled_fields(session, viewer, changes)
     session.execute(
         delete(PersonSource).where(
@@ -128,33 +128,21 @@ def _find_removable_people(
     )
 
 
-def _delete_relations(
-    session: Session,
-    changes: ImportChanges,
-    relations: list[_RelationState],
-    removed_person_ids: set[UUID],
-    now: datetime,
+def _delete_relations_of_existing_people(
+    session: Session, changes: ImportChanges, relations: list[_RelationState], now: datetime
 ) -> None:
-    """Remove the imported relations and anniversaries that deleting people leaves behind.
-
-    As when a member removes a relation, its anniversary goes to Recently deleted.
-    """
-    unchanged = [relation for relation in relations if relation.is_unchanged]
-    ids_between_existing_people = [
-        relation.id for relation in unchanged if changes.person_ids.isdisjoint(relation.person_ids)
-    ]
-    soft_deleted_ids = [
+    """As when a member removes a relation, its anniversary goes to Recently deleted."""
+    relation_ids = [
         relation.id
-        for relation in unchanged
-        if removed_person_ids.intersection(relation.person_ids)
+        for relation in relations
+        if relation.is_unchanged and changes.person_ids.isdisjoint(relation.person_ids)
     ]
-    for batch in _split_into_batches(ids_between_existing_people + soft_deleted_ids):
+    for batch in _split_into_batches(relation_ids):
         session.execute(
             update(DateEvent)
             .where(DateEvent.relation_id.in_(batch))
             .values(deleted_at=now, updated_at=now)
         )
-    for batch in _split_into_batches(ids_between_existing_people):
         session.execute(delete(Relation).where(Relation.id.in_(batch)))
 
 
