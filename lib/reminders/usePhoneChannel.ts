@@ -3,7 +3,6 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/lib/deviceServices';
 import { useTranslation } from '@/lib/i18n';
-import { onSignOut } from '@/lib/session/sessionStore';
 import type { PushGateway } from '@/services/device/pushGateway';
 
 const STORAGE_KEY = 'rowan.isPhoneChannelOn';
@@ -17,8 +16,6 @@ type PhoneChannel = {
   turnOn: () => Promise<void>;
   turnOff: () => Promise<void>;
 };
-
-onSignOut(({ pushGateway }) => pushGateway.cancelAll());
 
 async function readStatus(pushGateway: PushGateway): Promise<PhoneChannelStatus> {
   if ((await AsyncStorage.getItem(STORAGE_KEY)) === null) {

@@ -15,7 +15,7 @@ type SessionState = {
   activeCircleId: string | null;
 };
 
-type SignOutListener = (deviceServices: DeviceServices) => unknown;
+type SignOutListener = () => unknown;
 
 const signOutListeners: SignOutListener[] = [];
 
@@ -92,7 +92,7 @@ export async function expireSession(deviceServices: DeviceServices): Promise<voi
 export async function clearSession(deviceServices: DeviceServices): Promise<void> {
   await expireSession(deviceServices);
   useSessionStore.setState({ activeCircleId: null });
-  await Promise.allSettled(signOutListeners.map(async (listener) => listener(deviceServices)));
+  await Promise.allSettled(signOutListeners.map(async (listener) => listener()));
   await AsyncStorage.clear();
   deviceServices.photoPicker.deleteAllPhotos();
 }
