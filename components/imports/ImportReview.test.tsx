@@ -60,7 +60,7 @@ it('lists what is left out, with the reasons', async () => {
 
   expect(screen.getByText('12 places')).toBeOnTheScreen();
   expect(screen.getByText('Row 3 · Bob')).toBeOnTheScreen();
-  expect(screen.getByText("Skipped: we couldn't read “31/31” as a date.")).toBeOnTheScreen();
+  expect(screen.getByText('Skipped: we couldn’t read “31/31” as a date.')).toBeOnTheScreen();
 });
 
 it('keeps the decisions when the commit fails offline', async () => {

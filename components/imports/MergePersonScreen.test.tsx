@@ -50,7 +50,7 @@ it('reports relations that were left out', async () => {
 
   await confirmMerge();
 
-  expect(await screen.findByText(/2 family links didn't fit the tree/)).toBeOnTheScreen();
+  expect(await screen.findByText(/2 family links didn’t fit the tree/)).toBeOnTheScreen();
 });
 
 it('explains why a duplicate added by another member cannot be merged', async () => {

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { newslettersKey } from '@/lib/queries/newsletters';
+import { getNewslettersKey } from '@/lib/queries/newsletters';
 import { persister } from '@/lib/queries/persister';
 import { queryClient } from '@/lib/queries/queryClient';
-import { findStoryInFeeds, storyFeedsKey } from '@/lib/queries/storyCache';
+import { findStoryInFeeds, getStoryFeedsKey } from '@/lib/queries/storyCache';
 import { createApiFailure, offlineFailure, renderScreen, type FakeRoutes } from '@/test-support';
 import { createStoryPage, createTestStory } from '@/test-support/createTestStory';
 
@@ -18,7 +18,7 @@ function renderStory(api: FakeRoutes) {
 }
 
 async function cacheFeed() {
-  const queryKey = [...storyFeedsKey('circle-1'), {}];
+  const queryKey = [...getStoryFeedsKey('circle-1'), {}];
   const story = createTestStory({ body: 'First paragraph.\n\nLast paragraph.' });
   queryClient.setQueryData(queryKey, { pages: [createStoryPage([story])], pageParams: [null] });
   await persister.persistQueryByKey(queryKey, queryClient);
@@ -45,7 +45,7 @@ it('evicts a story that answers 404 from memory and storage', async () => {
 });
 
 it('evicts the cached newsletters when a story answers 404', async () => {
-  const queryKey = newslettersKey('circle-1');
+  const queryKey = getNewslettersKey('circle-1');
   queryClient.setQueryData(queryKey, [{ latest_story_title: 'The Sunday apple pie' }]);
   await persister.persistQueryByKey(queryKey, queryClient);
 

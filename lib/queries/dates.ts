@@ -32,7 +32,7 @@ export type DateEventInput = Omit<DateEventCreate, 'id'>;
 export type PersonDateKind = 'birthday' | 'remembrance';
 export type PersonDateInput = Omit<PersonDateUpdate, 'version'>;
 
-function dateEventKey(circleId: string, eventId: string): QueryKey {
+function getDateEventKey(circleId: string, eventId: string): QueryKey {
   return ['circles', circleId, 'dates', eventId];
 }
 
@@ -62,7 +62,7 @@ export function useDateEvents(filter: ListDateEventsData['query']): UseQueryResu
 export function useDateEvent(eventId: string): UseQueryResult<DateEvent> {
   const { id: circleId } = useActiveCircle();
   return useQuery({
-    queryKey: dateEventKey(circleId, eventId),
+    queryKey: getDateEventKey(circleId, eventId),
     queryFn: () => fetchDateEvent(circleId, eventId),
   });
 }
@@ -78,7 +78,7 @@ export function useSaveDateEvent(event?: DateEvent): RecordSave<DateEventInput, 
       (await updateDateEvent({ path: getEventPath(circleId, id), body })).data,
     fetchLatest: (id) => fetchDateEvent(circleId, id),
     invalidates: getDependentKeys(circleId),
-    onRecord: (saved) => queryClient.setQueryData(dateEventKey(circleId, saved.id), saved),
+    onRecord: (saved) => queryClient.setQueryData(getDateEventKey(circleId, saved.id), saved),
   });
 }
 
@@ -93,7 +93,7 @@ export function useDeleteDateEvent(eventId: string): ApiMutation<unknown> {
         predicate: (query) => !query.queryKey.includes(eventId),
       });
       // Refetching the event itself would flash "not found" on the closing screen.
-      const queryKey = dateEventKey(circleId, eventId);
+      const queryKey = getDateEventKey(circleId, eventId);
       void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
     },
   });
@@ -116,7 +116,7 @@ export function useSetDateMute(eventId: string): ApiMutation<unknown, boolean> {
     invalidates: getDependentKeys(circleId),
     onSuccess: (_response, isMuted) =>
       queryClient.setQueryData<DateEvent>(
-        dateEventKey(circleId, eventId),
+        getDateEventKey(circleId, eventId),
         (event) => event && { ...event, is_muted: isMuted },
       ),
   });

@@ -19,14 +19,14 @@ import {
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
-export function newslettersKey(circleId: string): QueryKey {
+export function getNewslettersKey(circleId: string): QueryKey {
   return ['circles', circleId, 'newsletters'];
 }
 
 export function useNewsletters(): UseQueryResult<NewsletterSummary[]> {
   const { id: circleId } = useActiveCircle();
   return useQuery({
-    queryKey: newslettersKey(circleId),
+    queryKey: getNewslettersKey(circleId),
     async queryFn() {
       const { data } = await listNewsletters({ path: { circle_id: circleId } });
       return data;
@@ -37,7 +37,7 @@ export function useNewsletters(): UseQueryResult<NewsletterSummary[]> {
 export function useNewsletter(newsletterId: string): UseQueryResult<NewsletterRead> {
   const { id: circleId } = useActiveCircle();
   return useQuery({
-    queryKey: [...newslettersKey(circleId), newsletterId],
+    queryKey: [...getNewslettersKey(circleId), newsletterId],
     async queryFn() {
       const { data } = await getNewsletter({
         path: { circle_id: circleId, newsletter_id: newsletterId },
@@ -52,7 +52,7 @@ export function useAnswerQuizQuestion(
 ): ApiMutation<QuizResult, QuizAnswerCreate> {
   const { id: circleId } = useActiveCircle();
   const queryClient = useQueryClient();
-  const queryKey = [...newslettersKey(circleId), newsletterId];
+  const queryKey = [...getNewslettersKey(circleId), newsletterId];
 
   async function postAnswer(body: QuizAnswerCreate): Promise<QuizResult> {
     try {
@@ -85,6 +85,6 @@ export function useAnswerQuizQuestion(
   return useApiMutation({
     mutationFn: postAnswer,
     onSuccess: storeResult,
-    invalidates: [newslettersKey(circleId)],
+    invalidates: [getNewslettersKey(circleId)],
   });
 }

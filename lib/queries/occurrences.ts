@@ -11,7 +11,7 @@ export type Occurrence = OccurrenceRead;
 
 const UPCOMING_DAY_COUNT = 60;
 
-export function occurrencesKey(circleId: string): QueryKey {
+export function getOccurrencesKey(circleId: string): QueryKey {
   return ['circles', circleId, 'occurrences'];
 }
 
@@ -38,7 +38,7 @@ export function useUpcomingOccurrences(
   const { id: circleId } = useActiveCircle();
   const today = useToday();
   return useQuery({
-    queryKey: [...occurrencesKey(circleId), 'upcoming', dayCount],
+    queryKey: [...getOccurrencesKey(circleId), 'upcoming', dayCount],
     queryFn: () =>
       fetchOccurrences(circleId, { fromDate: today, toDate: addDays(today, dayCount) }),
     select: useCallback(
@@ -53,7 +53,7 @@ export function useMonthOccurrences(date: CalendarDate): UseQueryResult<Occurren
   const { id: circleId } = useActiveCircle();
   const range = getMonthRange(date);
   return useQuery({
-    queryKey: [...occurrencesKey(circleId), 'month', range.fromDate],
+    queryKey: [...getOccurrencesKey(circleId), 'month', range.fromDate],
     queryFn: () => fetchOccurrences(circleId, range),
   });
 }

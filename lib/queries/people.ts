@@ -28,12 +28,12 @@ import { useRecordSave, type RecordSave } from './useRecordSave';
 export type Person = PersonRead;
 export type PersonInput = Omit<PersonCreate, 'id'>;
 
-export function peopleKey(circleId: string): QueryKey {
+export function getPeopleKey(circleId: string): QueryKey {
   return ['circles', circleId, 'people'];
 }
 
-function personKey(circleId: string, personId: string): QueryKey {
-  return [...peopleKey(circleId), personId];
+function getPersonKey(circleId: string, personId: string): QueryKey {
+  return [...getPeopleKey(circleId), personId];
 }
 
 /** A person appears in dates, relations, stories and questions, and as the circle's "me". */
@@ -46,7 +46,7 @@ export function usePeople(): UseQueryResult<Person[]> {
   const { id: circleId } = useActiveCircle();
   const { locale } = useTranslation();
   return useQuery({
-    queryKey: peopleKey(circleId),
+    queryKey: getPeopleKey(circleId),
     async queryFn() {
       const { data } = await listPeople({ path: { circle_id: circleId } });
       return sortPeople(data, locale);
@@ -62,9 +62,9 @@ async function fetchPerson(circleId: string, personId: string): Promise<Person> 
 /** Starts from the cached list, so a person opens at once, and also offline. */
 export function usePerson(personId: string): UseQueryResult<Person> {
   const { id: circleId } = useActiveCircle();
-  const listState = useQueryClient().getQueryState<Person[]>(peopleKey(circleId));
+  const listState = useQueryClient().getQueryState<Person[]>(getPeopleKey(circleId));
   return useQuery({
-    queryKey: personKey(circleId, personId),
+    queryKey: getPersonKey(circleId, personId),
     queryFn: () => fetchPerson(circleId, personId),
     initialData: () => listState?.data?.find((person) => person.id === personId),
     initialDataUpdatedAt: listState?.isInvalidated ? 0 : listState?.dataUpdatedAt,
@@ -77,9 +77,9 @@ export function useCachePerson(): (person: Person) => void {
   const { locale } = useTranslation();
   const queryClient = useQueryClient();
   return (person) => {
-    queryClient.setQueryData(personKey(circleId, person.id), person);
+    queryClient.setQueryData(getPersonKey(circleId, person.id), person);
     queryClient.setQueryData<Person[]>(
-      peopleKey(circleId),
+      getPeopleKey(circleId),
       (people) =>
         people && sortPeople([...people.filter(({ id }) => id !== person.id), person], locale),
     );
@@ -119,7 +119,7 @@ export function useDeletePerson(personId: string): ApiMutation<unknown> {
     mutationFn: () => deletePerson({ path: { circle_id: circleId, person_id: personId } }),
     invalidates: [circleListKey],
     onSuccess() {
-      queryClient.setQueryData<Person[]>(peopleKey(circleId), (people) =>
+      queryClient.setQueryData<Person[]>(getPeopleKey(circleId), (people) =>
         people?.filter(({ id }) => id !== personId),
       );
       const queryKey = ['circles', circleId];

@@ -21,14 +21,14 @@ import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 const ELDERS_PER_PAGE = 20;
 
-export function questionsKey(circleId: string): QueryKey {
+export function getQuestionsKey(circleId: string): QueryKey {
   return ['circles', circleId, 'questions'];
 }
 
 export function useElders(): UseInfiniteQueryResult<ElderRead[]> {
   const { id: circleId } = useActiveCircle();
   return useInfiniteQuery({
-    queryKey: [...questionsKey(circleId), 'elders'],
+    queryKey: [...getQuestionsKey(circleId), 'elders'],
     async queryFn({ pageParam }) {
       const { data } = await listElders({
         path: { circle_id: circleId },
@@ -46,7 +46,7 @@ export function useElders(): UseInfiniteQueryResult<ElderRead[]> {
 export function usePersonQuestions(personId: string): UseQueryResult<PersonQuestions> {
   const { id: circleId } = useActiveCircle();
   return useQuery({
-    queryKey: [...questionsKey(circleId), personId],
+    queryKey: [...getQuestionsKey(circleId), personId],
     async queryFn() {
       const { data } = await getPersonQuestions({
         path: { circle_id: circleId, person_id: personId },
@@ -63,7 +63,7 @@ export function useSkipQuestion(): ApiMutation<unknown, { personId: string; ques
     mutationFn: ({ personId, questionId }) =>
       skipQuestion({ path: { circle_id: circleId, person_id: personId, question_id: questionId } }),
     // Awaited, so that the mutation stays pending until the next question replaces this one.
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: questionsKey(circleId) }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: getQuestionsKey(circleId) }),
   });
 }
 
@@ -79,6 +79,6 @@ export function useRestoreSkippedQuestions(): ApiMutation<
         path: { circle_id: circleId, person_id: personId },
         query: { question_id: questionId },
       }),
-    invalidates: [questionsKey(circleId)],
+    invalidates: [getQuestionsKey(circleId)],
   });
 }

@@ -37,7 +37,7 @@ export type Family = {
 
 type FamilyQuery = { data: Family | undefined; error: unknown; refetch: () => unknown };
 
-function relationsKey(circleId: string): QueryKey {
+function getRelationsKey(circleId: string): QueryKey {
   return ['circles', circleId, 'relations'];
 }
 
@@ -49,7 +49,7 @@ function getDependentKeys(circleId: string): QueryKey[] {
 export function useRelations(): UseQueryResult<Relation[]> {
   const { id: circleId } = useActiveCircle();
   return useQuery({
-    queryKey: relationsKey(circleId),
+    queryKey: getRelationsKey(circleId),
     queryFn: async () => (await listRelations({ path: { circle_id: circleId } })).data,
   });
 }
@@ -125,7 +125,7 @@ export function useUpdateRelation(): ApiMutation<Relation, QualifierChange> {
     },
     invalidates: getDependentKeys(circleId),
     onSuccess: (saved) =>
-      queryClient.setQueryData<Relation[]>(relationsKey(circleId), (relations) =>
+      queryClient.setQueryData<Relation[]>(getRelationsKey(circleId), (relations) =>
         relations?.map((relation) => (relation.id === saved.id ? saved : relation)),
       ),
   });

@@ -25,8 +25,8 @@ import {
   findStoryInFeeds,
   getStoryDependentKeys,
   removeStoryFromFeeds,
-  storyFeedsKey,
-  storyKey,
+  getStoryFeedsKey,
+  getStoryKey,
   type StoryFeed,
 } from './storyCache';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -44,7 +44,7 @@ export function useStories(filters: StoryFilters = {}): UseInfiniteQueryResult<S
   const { id: circleId } = useActiveCircle();
   const query = { person_id: filters.personId, kind: filters.kind, search: filters.search };
   return useInfiniteQuery({
-    queryKey: [...storyFeedsKey(circleId), query],
+    queryKey: [...getStoryFeedsKey(circleId), query],
     async queryFn({ pageParam: cursor }) {
       const path = { circle_id: circleId };
       return (await listStories({ path, query: { ...query, cursor } })).data;
@@ -61,7 +61,7 @@ export function useStory(storyId: string): UseQueryResult<Story> {
   const { id: circleId } = useActiveCircle();
   const { photoPicker } = useDeviceServices();
   return useQuery({
-    queryKey: storyKey(circleId, storyId),
+    queryKey: getStoryKey(circleId, storyId),
     async queryFn() {
       try {
         return (await getStory({ path: { circle_id: circleId, story_id: storyId } })).data;
@@ -88,7 +88,7 @@ export function useDeleteStory(storyId: string): ApiMutation<unknown> {
     invalidates: getStoryDependentKeys(circleId),
     async onSuccess() {
       deleteStoryDraft({ circleId, storyId }, photoPicker);
-      await persister.removeQueries({ queryKey: storyKey(circleId, storyId) });
+      await persister.removeQueries({ queryKey: getStoryKey(circleId, storyId) });
       await removeStoryFromFeeds(circleId, storyId);
     },
   });

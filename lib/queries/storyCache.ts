@@ -2,27 +2,27 @@ import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
 import type { StoryPage, StoryRead } from '@/services/api';
 
-import { newslettersKey } from './newsletters';
+import { getNewslettersKey } from './newsletters';
 import { persister } from './persister';
 import { evictQueries, queryClient } from './queryClient';
-import { questionsKey } from './questions';
+import { getQuestionsKey } from './questions';
 
 export type StoryFeed = InfiniteData<StoryPage, unknown>;
 
-export function storyFeedsKey(circleId: string): QueryKey {
+export function getStoryFeedsKey(circleId: string): QueryKey {
   return ['circles', circleId, 'stories', 'feeds'];
 }
 
-export function storyKey(circleId: string, storyId: string): QueryKey {
+export function getStoryKey(circleId: string, storyId: string): QueryKey {
   return ['circles', circleId, 'stories', storyId];
 }
 
 /** The queries whose content depends on which stories exist and who can read them. */
 export function getStoryDependentKeys(circleId: string): QueryKey[] {
   return [
-    storyFeedsKey(circleId),
-    questionsKey(circleId),
-    newslettersKey(circleId),
+    getStoryFeedsKey(circleId),
+    getQuestionsKey(circleId),
+    getNewslettersKey(circleId),
     ['circles', circleId, 'deletedRecords'],
   ];
 }
@@ -30,7 +30,7 @@ export function getStoryDependentKeys(circleId: string): QueryKey[] {
 /** Returns the newest copy of a story in any loaded feed. */
 export function findStoryInFeeds(circleId: string, storyId: string): StoryRead | undefined {
   const copies = queryClient
-    .getQueriesData<StoryFeed>({ queryKey: storyFeedsKey(circleId) })
+    .getQueriesData<StoryFeed>({ queryKey: getStoryFeedsKey(circleId) })
     .flatMap(([, feed]) => feed?.pages ?? [])
     .flatMap((page) => page.items)
     .filter((story) => story.id === storyId);
@@ -38,8 +38,8 @@ export function findStoryInFeeds(circleId: string, storyId: string): StoryRead |
 }
 
 export async function cacheStory(circleId: string, story: StoryRead): Promise<void> {
-  queryClient.setQueryData(storyKey(circleId, story.id), story);
-  await persister.persistQueryByKey(storyKey(circleId, story.id), queryClient);
+  queryClient.setQueryData(getStoryKey(circleId, story.id), story);
+  await persister.persistQueryByKey(getStoryKey(circleId, story.id), queryClient);
 }
 
 function omitStory(feed: StoryFeed, storyId: string): StoryFeed {
@@ -52,7 +52,7 @@ function omitStory(feed: StoryFeed, storyId: string): StoryFeed {
 
 /** Feeds hold whole stories, so evicting only the story's own query would leave its text behind. */
 export async function removeStoryFromFeeds(circleId: string, storyId: string): Promise<void> {
-  const queryKey = storyFeedsKey(circleId);
+  const queryKey = getStoryFeedsKey(circleId);
   queryClient.setQueriesData<StoryFeed>({ queryKey }, (feed) => feed && omitStory(feed, storyId));
   // This includes the stored feeds that have not been loaded since the app started.
   await persister.removeQueries({ queryKey });
@@ -65,7 +65,7 @@ export async function removeStoryFromFeeds(circleId: string, storyId: string): P
 
 /** Cached issues hold titles and excerpts of stories that may since have become private. */
 export async function evictNewsletters(circleId: string): Promise<void> {
-  const queryKey = newslettersKey(circleId);
+  const queryKey = getNewslettersKey(circleId);
   await evictQueries(queryKey);
   void queryClient.invalidateQueries({ queryKey });
 }

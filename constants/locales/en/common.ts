@@ -24,8 +24,8 @@ export const common = {
   failures: {
     offline: "You're offline. Connect and try again.",
     timeout: 'This is taking too long. Please try again.',
-    signedOut: "You've been signed out. Please sign in again.",
-    notAllowed: "You're not allowed to do that in this circle.",
+    signedOut: 'You’ve been signed out. Please sign in again.',
+    notAllowed: 'You’re not allowed to do that in this circle.',
     notFound: 'Not found. It may have been deleted.',
     conflict: 'Someone has just changed this. Take a look and try again.',
     tooLarge: 'That is too large to send.',
@@ -39,7 +39,7 @@ export const common = {
     description: 'Everything you saved is safe. Try opening this page again.',
   },
   pageNotFound: {
-    title: "We can't find that page",
+    title: 'We can’t find that page',
     description: 'The link may be old or incomplete.',
     action: 'Go to the start',
   },
@@ -49,7 +49,7 @@ export const common = {
     owner_only: 'Only the owner of the circle can do that.',
     not_record_creator: 'You can change only what you added. Ask the owner for editing rights.',
     circle_not_found: 'This circle is no longer available to you.',
-    email_unavailable: "We couldn't send the e-mail. Please try again in a few minutes.",
-    storage_unavailable: "We couldn't save that just now. Please try again in a few minutes.",
+    email_unavailable: 'We couldn’t send the e-mail. Please try again in a few minutes.',
+    storage_unavailable: 'We couldn’t save that just now. Please try again in a few minutes.',
   },
 };

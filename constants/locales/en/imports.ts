@@ -23,8 +23,8 @@ export const imports = {
       action: 'Show my contacts',
     },
     denied: {
-      title: "Rowan can't see your contacts",
-      message: "Allow access to contacts in your phone's settings, then come back here.",
+      title: 'Rowan can’t see your contacts',
+      message: 'Allow access to contacts in your phone’s settings, then come back here.',
       action: 'Open settings',
     },
     limited: {
@@ -39,7 +39,7 @@ export const imports = {
   },
   file: {
     title: 'From a file',
-    introduction: "Bring in what you already have. You'll check everything before it is added.",
+    introduction: 'Bring in what you already have. You’ll check everything before it is added.',
     gedcom: {
       title: 'A family tree',
       description:
@@ -54,7 +54,7 @@ export const imports = {
     chooseAgain: 'Choose a file again',
     sending: 'Sending your file',
     reading: 'Reading your file',
-    rejectedTitle: "We couldn't import that file",
+    rejectedTitle: 'We couldn’t import that file',
     nothingChanged: 'Nothing has changed in your circle.',
     tooLarge: 'It is larger than 20 MB.',
     import_encoding_mismatch:
@@ -64,7 +64,7 @@ export const imports = {
   },
   dateOrder: {
     title: 'Which day is %{date}?',
-    message: "The dates in this file can be read two ways. We'll use your answer for all of them.",
+    message: 'The dates in this file can be read two ways. We’ll use your answer for all of them.',
     dayFirst: 'The day comes first',
     monthFirst: 'The month comes first',
   },
@@ -116,24 +116,24 @@ export const imports = {
   },
   problems: {
     row_without_name: 'Skipped: there is no name.',
-    row_with_invalid_date: "Skipped: we couldn't read “%{value}” as a date.",
+    row_with_invalid_date: 'Skipped: we couldn’t read “%{value}” as a date.',
     row_with_extra_cells: 'Skipped: it has more cells than there are headings.',
     duplicate_record: 'Listed twice, and added once.',
-    ignored_column: "Rowan doesn't use this column.",
+    ignored_column: 'Rowan doesn’t use this column.',
     assumed_century: 'The year has two digits. We read it as %{value}.',
-    invalid_line: "We couldn't read this line.",
-    invalid_date: "We couldn't read the date “%{value}”, so it is left out.",
+    invalid_line: 'We couldn’t read this line.',
+    invalid_date: 'We couldn’t read the date “%{value}”, so it is left out.',
     future_date: 'A date in the future is left out.',
     future_birth_year: 'In %{value} this birthday is still to come, so we kept it without a year.',
     death_before_birth: 'The date of death is before the birth, so it is left out.',
     name_truncated: 'The name is shortened to 100 characters.',
-    invalid_phone: "We couldn't read the phone number, so it is left out.",
+    invalid_phone: 'We couldn’t read the phone number, so it is left out.',
     unknown_reference: 'A link points to a record that is missing from the file.',
     duplicate_reference: 'Shares the number %{value} with someone else, so check their family.',
     relation_self_link: 'A link to themselves is left out.',
     relation_cycle: 'The link to %{value} would make them their own ancestor.',
     relation_too_many_parents: 'Already has two birth parents, so another is left out: %{value}.',
-    update_not_allowed: "Someone else added this person, so you can't fill in their details.",
+    update_not_allowed: 'Someone else added this person, so you can’t fill in their details.',
   },
   committing: {
     title: 'Adding to your circle',
@@ -171,21 +171,21 @@ export const imports = {
     submit: 'Merge',
     confirmTitle: 'Make them one person?',
     confirmMessage:
-      "The two can't be separated automatically. The other name and dates stay in Recently deleted for 30 days.",
+      'The two can’t be separated automatically. The other name and dates stay in Recently deleted for 30 days.',
     confirm: 'Yes, merge',
     done: 'Merged into one person',
     skipped: {
-      one: "Merged. %{count} family link didn't fit the tree and was left out.",
-      other: "Merged. %{count} family links didn't fit the tree and were left out.",
+      one: 'Merged. %{count} family link didn’t fit the tree and was left out.',
+      other: 'Merged. %{count} family links didn’t fit the tree and were left out.',
     },
   },
   errors: {
     import_file_empty: 'It is empty.',
     import_file_binary:
-      "It isn't a GEDCOM or CSV file. Save a spreadsheet as CSV, or unzip an archive first.",
+      'It isn’t a GEDCOM or CSV file. Save a spreadsheet as CSV, or unzip an archive first.',
     import_file_truncated: 'It is cut short. Export or download it again.',
     import_header_missing:
-      "It isn't GEDCOM, and it has no column headed “Name”. Add a first row with “Name” and “Birthday”.",
+      'It isn’t GEDCOM, and it has no column headed “Name”. Add a first row with “Name” and “Birthday”.',
     import_gedcom_malformed: 'It is too damaged to read. Export it again.',
     import_no_people: 'There are no people in it.',
     import_too_many_people: 'It has more than 20,000 people, the most that a circle can hold.',

@@ -64,7 +64,7 @@ export const relations = {
     stepChild: { female: 'stepdaughter', male: 'stepson', unknown: 'stepchild' },
   },
   chain: {
-    title: "How you're related",
+    title: 'How you’re related',
     // Keyed by the gender of the relative.
     yours: { female: 'your %{label}', male: 'your %{label}', unknown: 'your %{label}' },
   },
@@ -74,7 +74,7 @@ export const relations = {
     siblingHint:
       'Brothers and sisters are linked through their parents. To unlink them, remove the shared parents from one of them.',
     notAllowed:
-      "Someone else added this link. Ask the circle's owner to make you an editor if you need to change it.",
+      'Someone else added this link. Ask the circle’s owner to make you an editor if you need to change it.',
     changedMeanwhile: 'Someone has just changed this link. You now see their version.',
     remove: 'Remove link',
     removeTitle: 'Remove this link?',
@@ -86,7 +86,7 @@ export const relations = {
     removed: 'Link removed',
   },
   errors: {
-    relation_self_link: "A person can't be their own relative. Choose someone else.",
+    relation_self_link: 'A person can’t be their own relative. Choose someone else.',
     relation_duplicate: 'These two are already linked this way.',
     relation_too_many_parents:
       'A person can have only two parents by birth. Choose "By adoption" or "Stepfamily", or remove a parent first.',

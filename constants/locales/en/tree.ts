@@ -46,11 +46,11 @@ export const tree = {
   me: {
     title: 'Which person are you?',
     message: 'Pick yourself, and everyone gets the name you call them: mum, cousin, grandson.',
-    plainMessage: "Then you won't be reminded of your own birthday.",
+    plainMessage: 'Then you won’t be reminded of your own birthday.',
     emptyTitle: 'Your tree starts with you',
     emptyMessage: 'Add yourself, then your parents, partner and children.',
     addMyself: 'Add myself',
-    notListed: "I'm not on the list",
+    notListed: 'I’m not on the list',
     addAs: 'Add me as %{name}',
     lookAround: 'Just look around',
   },
