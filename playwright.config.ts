@@ -9,6 +9,8 @@ export default defineConfig<TestOptions, ServerOptions>({
   globalSetup: './e2e/support/exportPreview.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // The report lists a test that passes only on retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },

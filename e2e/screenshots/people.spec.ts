@@ -103,7 +103,7 @@ test('a long name, seen by a contributor', async ({ page, t, createUser, openApp
   await capture('people-long-name');
 
   await openApp({ user, circleId, path: `/person/${person.id}` });
-  await expect(page.getByText(LONG_NAME.first_name).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: LONG_NAME.first_name })).toBeVisible();
   await capture('person-long-name');
 
   await page.getByRole('button', { name: t('people.menu.open') }).click();
