@@ -5,7 +5,7 @@ import { EmptyState, QueryState, Screen, ScreenHeader } from '@/components/ui';
 import { getErrorCode } from '@/lib/errors';
 import { useTranslation } from '@/lib/i18n';
 import { useInvitePreview } from '@/lib/queries/invites';
-import { useAccess, useStartRoute } from '@/lib/session/useAccess';
+import { useHasProfile, useStartRoute } from '@/lib/session/useAccess';
 import { setPendingInviteToken } from '@/lib/stores/pendingInvite';
 
 import { InviteOffer } from './InviteOffer';
@@ -52,8 +52,7 @@ function InviteDetails({ token }: TokenProps): ReactElement {
 }
 
 export function JoinScreen({ token }: TokenProps): ReactElement {
-  const access = useAccess();
-  const canJoin = access === 'account' || access === 'circle';
+  const canJoin = useHasProfile();
   return (
     <Screen header={<ScreenHeader navigation="close" />}>
       {canJoin ? <InviteDetails token={token} /> : <SignInPrompt token={token} />}

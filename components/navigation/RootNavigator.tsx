@@ -10,7 +10,7 @@ import { PhoneReminders } from '@/components/reminders/PhoneReminders';
 import { QueryState, Screen, ToastHost } from '@/components/ui';
 import { fontAssets } from '@/constants/fonts';
 import { useMe } from '@/lib/queries/me';
-import { useAccess } from '@/lib/session/useAccess';
+import { useAccess, useHasProfile } from '@/lib/session/useAccess';
 import { useSessionLifecycle } from '@/lib/session/useSessionLifecycle';
 import { usePalette } from '@/lib/usePalette';
 
@@ -31,7 +31,7 @@ export function RootNavigator(): ReactElement | null {
   const access = useAccess();
   const me = useMe();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const hasProfile = access === 'circle' || access === 'account';
+  const hasProfile = useHasProfile();
   const isReady = (areFontsLoaded || fontError !== null) && access !== 'loading';
 
   useEffect(() => {

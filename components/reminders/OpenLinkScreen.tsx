@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { EmptyState, ErrorState, Screen, SkeletonList } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { useCircles } from '@/lib/queries/circles';
-import { useAccess, useStartRoute } from '@/lib/session/useAccess';
+import { useHasProfile, useStartRoute } from '@/lib/session/useAccess';
 import { useOpenCircle } from '@/lib/session/useOpenCircle';
 
 /** The router would hand anything else, such as a web address, to another app. */
@@ -69,6 +69,6 @@ function CircleLink({ circleId, path = '/' }: OpenLinkScreenProps): ReactElement
 
 /** Activates the circle that an e-mail or a notification refers to, and opens `path` in it. */
 export function OpenLinkScreen(props: OpenLinkScreenProps): ReactElement {
-  const access = useAccess();
-  return access === 'account' || access === 'circle' ? <CircleLink {...props} /> : <SignInPrompt />;
+  const hasProfile = useHasProfile();
+  return hasProfile ? <CircleLink {...props} /> : <SignInPrompt />;
 }

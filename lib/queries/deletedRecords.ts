@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import { useActiveCircle } from '@/lib/session/activeCircle';
 import {
@@ -14,10 +14,14 @@ import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 type RestoreResult = { skippedRelationCount: number };
 
+export function getDeletedRecordsKey(circleId: string): QueryKey {
+  return ['circles', circleId, 'deletedRecords'];
+}
+
 export function useDeletedRecords(): UseQueryResult<DeletedRecordRead[]> {
   const circle = useActiveCircle();
   return useQuery({
-    queryKey: ['circles', circle.id, 'deletedRecords'],
+    queryKey: getDeletedRecordsKey(circle.id),
     queryFn: async () => (await listDeletedRecords({ path: { circle_id: circle.id } })).data,
     // Deleting any kind of record changes this list.
     staleTime: 0,

@@ -2,6 +2,7 @@ import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
 import type { StoryPage, StoryRead } from '@/services/api';
 
+import { getDeletedRecordsKey } from './deletedRecords';
 import { getNewslettersKey } from './newsletters';
 import { persister } from './persister';
 import { evictQueries, queryClient } from './queryClient';
@@ -23,7 +24,7 @@ export function getStoryDependentKeys(circleId: string): QueryKey[] {
     getStoryFeedsKey(circleId),
     getQuestionsKey(circleId),
     getNewslettersKey(circleId),
-    ['circles', circleId, 'deletedRecords'],
+    getDeletedRecordsKey(circleId),
   ];
 }
 

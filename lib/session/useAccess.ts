@@ -30,6 +30,12 @@ export function useAccess(): Access {
   return activeCircleId && !circles.isFetched ? 'loading' : 'account';
 }
 
+/** Whether sign-in and profile setup are complete. */
+export function useHasProfile(): boolean {
+  const access = useAccess();
+  return access === 'account' || access === 'circle';
+}
+
 const START_ROUTES: Partial<Record<Access, Href>> = {
   signedOut: '/sign-in',
   profileSetup: '/profile-setup',
